@@ -1,13 +1,9 @@
+import type { DecodedVin } from "@/services/ports/adminRepository";
+
 import type { ModelRule } from "./manufacturer";
+import { decodeModelYear } from "./modelYear";
 import { TRACTOR_MANUFACTURERS } from "./tractorManufacturers";
 import { TRAILER_MANUFACTURERS } from "./trailerManufacturers";
-import { decodeModelYear } from "./modelYear";
-
-interface DecodedVin {
-  make: string;
-  model: string | null;
-  year: number | null;
-}
 
 const MANUFACTURERS = [...TRACTOR_MANUFACTURERS, ...TRAILER_MANUFACTURERS];
 
