@@ -1,0 +1,132 @@
+import type { Position, SensorMap, Unit, Vehicle, VehicleSettings } from "@/domain/model";
+import { listPositions } from "@/domain/positions";
+import { getUnitNumberKey } from "@/domain/unitNumbers";
+import { describeIdentityConflict, listDifferingSettings } from "./compareSettings";
+import { formatAxlesCell } from "./fleetCells";
+import type { FileVehicle, FleetFile } from "./parseFleetFile";
+import { createSensorMap } from "./readBindings";
+import type { FileBinding } from "./readBindings";
+import { mergeRowErrors } from "./rowErrors";
+import type { RowError } from "./rowErrors";
+
+/** Executed as `createVehicle` with `settings`, then `addBindings` with `newSensors`. */
+export interface NewVehicle {
+  row: number;
+  settings: VehicleSettings;
+  newSensors: SensorMap;
+}
+
+/** Executed as `addBindings` with `newSensors`, unless that is empty. */
+export interface ExistingVehicle {
+  row: number;
+  vehicle: Vehicle;
+  newSensors: SensorMap;
+  /** Labels of the settings in which the file differs. The stored values are kept. */
+  differingSettings: string[];
+}
+
+export interface ImportPlan extends Pick<FleetFile, "errors" | "ignoredColumns"> {
+  newVehicles: NewVehicle[];
+  existingVehicles: ExistingVehicle[];
+  /** Bindings to add, on new and existing vehicles. */
+  newSensorCount: number;
+  /** Bindings in the file that the fleet already has. */
+  existingSensorCount: number;
+}
+
+type SensorIndex = ReadonlyMap<string, { unitNumber: string; position: Position }>;
+
+/** Returns what `file` adds to `fleet`. The plan never changes a stored setting or binding. */
+export function planImport(file: FleetFile, fleet: readonly Unit[]): ImportPlan {
+  const units = fleet.filter(({ vehicle }) => vehicle.deletedAt === null);
+  const unitsByKey = new Map(
+    units.map((unit) => [getUnitNumberKey(unit.vehicle.unitNumber), unit]),
+  );
+  const sensorIndex = createSensorIndex(units);
+  const plan: ImportPlan = {
+    newVehicles: [],
+    existingVehicles: [],
+    newSensorCount: 0,
+    existingSensorCount: 0,
+    errors: [...file.errors],
+    ignoredColumns: file.ignoredColumns,
+  };
+  for (const fileVehicle of file.vehicles) {
+    const unit = unitsByKey.get(getUnitNumberKey(fileVehicle.settings.unitNumber));
+    if (unit) addExistingVehicle(plan, fileVehicle, unit, sensorIndex);
+    else addNewVehicle(plan, fileVehicle, sensorIndex);
+  }
+  return { ...plan, errors: mergeRowErrors(plan.errors) };
+}
+
+function createSensorIndex(units: readonly Unit[]): SensorIndex {
+  return new Map(
+    units.flatMap(({ vehicle: { unitNumber }, sensors }) =>
+      Object.entries(sensors).map(([position, sensorId]) => [sensorId, { unitNumber, position }]),
+    ),
+  );
+}
+
+function addNewVehicle(plan: ImportPlan, fileVehicle: FileVehicle, sensorIndex: SensorIndex): void {
+  const { row, settings, bindings } = fileVehicle;
+  const newBindings = selectUnboundSensors(bindings, sensorIndex, plan.errors);
+  plan.newVehicles.push({ row, settings, newSensors: createSensorMap(newBindings) });
+  plan.newSensorCount += newBindings.length;
+}
+
+function addExistingVehicle(
+  plan: ImportPlan,
+  { row, settings, bindings }: FileVehicle,
+  unit: Unit,
+  sensorIndex: SensorIndex,
+): void {
+  const identityConflict = describeIdentityConflict(settings, unit.vehicle);
+  if (identityConflict) {
+    plan.errors.push({ row, message: `${identityConflict} Its sensors are left out.` });
+    return;
+  }
+  const missingBindings = bindings.filter(
+    ({ position, sensorId }) => unit.sensors[position] !== sensorId,
+  );
+  const candidates = selectEmptyPositions(missingBindings, unit, plan.errors);
+  const newBindings = selectUnboundSensors(candidates, sensorIndex, plan.errors);
+  plan.existingVehicles.push({
+    row,
+    vehicle: unit.vehicle,
+    newSensors: createSensorMap(newBindings),
+    differingSettings: listDifferingSettings(settings, unit.vehicle),
+  });
+  plan.newSensorCount += newBindings.length;
+  plan.existingSensorCount += bindings.length - missingBindings.length;
+}
+
+function selectEmptyPositions(
+  bindings: readonly FileBinding[],
+  { vehicle, sensors }: Unit,
+  errors: RowError[],
+): FileBinding[] {
+  const positions = listPositions(vehicle.axles);
+  return bindings.filter(({ row, position }) => {
+    const storedSensorId = sensors[position];
+    if (!storedSensorId && positions.includes(position)) return true;
+    const cause = storedSensorId
+      ? `already has sensor ${storedSensorId} at ${position}. Replace it on the tire map.`
+      : `has axles ${formatAxlesCell(vehicle.axles)} in your fleet, so it has no ${position}.`;
+    errors.push({ row, message: `${vehicle.unitNumber} ${cause}` });
+    return false;
+  });
+}
+
+function selectUnboundSensors(
+  bindings: readonly FileBinding[],
+  sensorIndex: SensorIndex,
+  errors: RowError[],
+): FileBinding[] {
+  return bindings.filter(({ row, sensorId }) => {
+    const owner = sensorIndex.get(sensorId);
+    if (!owner) return true;
+    const message = `Sensor ${sensorId} is already on ${owner.unitNumber} at ${owner.position}.`;
+    errors.push({ row, message });
+    return false;
+  });
+}
