@@ -150,8 +150,10 @@ service cloud.firestore {
         }
 
         function isAdminUpdate(before, after) {
-          return movesUpdatedAt(before, after) && (isDeletion(before, after)
-            || isBindingChange(after) || isSettingsChange(before, after));
+          return movesUpdatedAt(before, after)
+            && (changesOnly(['lastChangedSensors', 'updatedAt', 'syncTimestamp'])
+              ? isBindingChange(after.lastChangedSensors.values())
+              : isDeletion(before, after) || isSettingsChange(before, after));
         }
 
         function isDriverUpdate(before, after) {
@@ -172,10 +174,8 @@ service cloud.firestore {
             && releasesUnitNumber(before);
         }
 
-        function isBindingChange(after) {
-          return changesOnly(['lastChangedSensors', 'updatedAt', 'syncTimestamp'])
-            && after.lastChangedSensors.size() <= 24
-            && changesSensor(after.lastChangedSensors.values()[0]);
+        function isBindingChange(positions) {
+          return positions.size() <= 24 && changesSensor(positions[0]);
         }
 
         function changesSensor(position) {
