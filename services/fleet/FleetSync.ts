@@ -1,0 +1,112 @@
+import type { Unit, Vehicle } from "@/domain/model";
+import type { UserContext } from "@/services/createCoreServices";
+import type { FleetRepository } from "@/services/ports/backend";
+import type { Unsubscribe } from "@/services/ports/subscription";
+import { LiveQuery } from "@/services/runtime/LiveQuery";
+import { watchWithRetry } from "@/services/runtime/watchWithRetry";
+import type { FleetCache } from "./FleetCache";
+
+const DOWNLOAD_PAGE_SIZE = 150;
+const DOWNLOAD_TIMEOUT_MS = 60_000;
+
+/** Keeps a `FleetCache` current: the whole fleet in the foreground, and tracked units always. */
+export class FleetSync {
+  /** The vehicles changed since the cursor. Once it has a value, an empty cache is an empty fleet. */
+  readonly changeQuery: LiveQuery<Vehicle[]>;
+  private readonly unitWatchers = new Map<string, Unsubscribe>();
+  private trackedVehicleIds: readonly string[] = [];
+  private isCacheRestored = false;
+
+  constructor(
+    private readonly context: UserContext,
+    private readonly repository: FleetRepository,
+    private readonly cache: FleetCache,
+  ) {
+    this.changeQuery = new LiveQuery(context, {
+      name: "fleet",
+      subscribe: (observer) => repository.watchVehicles(cache.getCursor(), observer),
+      processValue: (vehicles) => this.applyFleetChanges(vehicles),
+    });
+  }
+
+  async startSync(): Promise<void> {
+    const { scope, session } = this.context;
+    await this.cache.restoreUnits();
+    if (!scope.isActive()) return;
+    this.isCacheRestored = true;
+    scope.addCleanup(this.changeQuery.startQuery());
+    scope.addCleanup(session.store.subscribe(() => this.updateUnitWatchers()));
+    scope.addCleanup(() => this.updateUnitWatchers());
+    this.updateUnitWatchers();
+  }
+
+  /** Replaces the set of vehicles that stay current in the background. */
+  trackVehicles(vehicleIds: readonly string[]): void {
+    this.trackedVehicleIds = vehicleIds;
+    this.updateUnitWatchers();
+  }
+
+  /** Resolves once the cache reflects every committed write to `vehicleId`. */
+  async refreshUnit(vehicleId: string): Promise<void> {
+    const unit = await this.context.scheduler.applyTimeout(this.repository.getUnit(vehicleId));
+    this.saveUnits([unit]);
+  }
+
+  private updateUnitWatchers(): void {
+    const { scope, session } = this.context;
+    const canWatch =
+      scope.isActive() &&
+      this.isCacheRestored &&
+      session.store.getState().authStatus === "confirmed";
+    const vehicleIds = canWatch ? this.trackedVehicleIds : [];
+    for (const [vehicleId, stopWatcher] of this.unitWatchers) {
+      if (vehicleIds.includes(vehicleId)) continue;
+      stopWatcher();
+      this.unitWatchers.delete(vehicleId);
+    }
+    for (const vehicleId of vehicleIds) {
+      if (this.unitWatchers.has(vehicleId)) continue;
+      this.unitWatchers.set(vehicleId, this.watchUnit(vehicleId));
+    }
+  }
+
+  private watchUnit(vehicleId: string): Unsubscribe {
+    return watchWithRetry<Vehicle>(this.context, {
+      name: `vehicle ${vehicleId}`,
+      subscribe: (observer) => this.repository.watchVehicle(vehicleId, observer),
+      onValue: (vehicle) => this.downloadUnits([vehicle]),
+    });
+  }
+
+  private async applyFleetChanges(vehicles: readonly Vehicle[]): Promise<void> {
+    for (let offset = 0; offset < vehicles.length; offset += DOWNLOAD_PAGE_SIZE) {
+      await this.downloadUnits(vehicles.slice(offset, offset + DOWNLOAD_PAGE_SIZE));
+      if (!this.context.scope.isActive()) return;
+    }
+    this.cache.advanceCursor(Math.max(...vehicles.map((vehicle) => vehicle.syncTimestamp)));
+  }
+
+  /** Caches `vehicles`, reading the bindings again only where `updatedAt` has changed. */
+  private async downloadUnits(vehicles: readonly Vehicle[]): Promise<void> {
+    const units: Unit[] = [];
+    const editedVehicles: Vehicle[] = [];
+    for (const vehicle of vehicles.filter((candidate) => this.cache.isNewer(candidate))) {
+      const cachedUnit = this.cache.getUnit(vehicle.id);
+      if (cachedUnit?.vehicle.updatedAt !== vehicle.updatedAt) editedVehicles.push(vehicle);
+      else units.push({ vehicle, sensors: cachedUnit.sensors });
+    }
+    if (editedVehicles.length > 0) units.push(...(await this.downloadSensors(editedVehicles)));
+    this.saveUnits(units);
+  }
+
+  private async downloadSensors(vehicles: readonly Vehicle[]): Promise<Unit[]> {
+    const request = this.repository.getSensorMaps(vehicles.map((vehicle) => vehicle.id));
+    const sensorMaps = await this.context.scheduler.applyTimeout(request, DOWNLOAD_TIMEOUT_MS);
+    return vehicles.map((vehicle) => ({ vehicle, sensors: sensorMaps.get(vehicle.id) ?? {} }));
+  }
+
+  private saveUnits(units: readonly Unit[]): void {
+    // After sign-out, the next session's cache owns the stored copy.
+    if (this.context.scope.isActive()) this.cache.saveUnits(units);
+  }
+}
