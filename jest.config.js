@@ -45,20 +45,13 @@ module.exports = {
   // The first render compiles React Native, which is slow on a cold cache.
   testTimeout: 120_000,
   projects: [
-    createNodeProject("unit", [
-      "domain",
-      "services",
-      "config",
-      "constants",
-      "dev",
-      "functions/src",
-    ]),
+    createNodeProject("unit", ["domain", "services", "constants", "dev", "functions/src"]),
     createNodeProject("emulator", ["tests/rules", "tests/integration"]),
     createNodeProject("build", ["tests/build"]),
     ...PLATFORMS.flatMap((platform) => [
       createPhoneProject(platform, platform, [
         "{app,components,context,hooks,dev}/**/*.test.tsx",
-        "adapters/device/**/*.test.{ts,tsx}",
+        "{adapters/device,config}/**/*.test.{ts,tsx}",
       ]),
       createPhoneProject(`acceptance-${platform}`, platform, ["tests/acceptance/**/*.test.tsx"]),
     ]),
