@@ -9,7 +9,8 @@ interface AcceptedPayload {
 
 function getPayload({ manufacturerData, serviceData }: ScanResult): string {
   const payload = manufacturerData ?? "";
-  return serviceData ? payload + JSON.stringify(serviceData) : payload;
+  // The native dictionary has no stable key order.
+  return serviceData ? `${payload};${Object.entries(serviceData).sort().join(";")}` : payload;
 }
 
 /** False if the clock was set back past `startTime`, so that no packet waits for it to catch up. */
