@@ -31,9 +31,5 @@ export function recordValues<Value>(watch: (observer: Observer<Value>) => Unsubs
       }
       return values.find(predicate) as Value;
     },
-    async waitForError() {
-      while (!streamError) await once(events, "change");
-      return streamError;
-    },
   };
 }
