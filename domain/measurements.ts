@@ -1,7 +1,7 @@
 import type { PressureUnit, TempUnit } from "./model";
 
 const UNITS_PER_KPA: Record<PressureUnit, number> = { psi: 0.145038, kPa: 1, bar: 0.01 };
-const DECIMAL_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
+const DECIMAL_PATTERN = /^-?(\d+([.,]\d*)?|[.,]\d+)$/;
 
 export function convertFromKpa(kpa: number, unit: PressureUnit): number {
   return kpa * UNITS_PER_KPA[unit];

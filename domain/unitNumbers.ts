@@ -2,8 +2,10 @@ export const MAX_UNIT_NUMBER_LENGTH = 20;
 
 /** Returns the case-insensitive identity of `unitNumber`, which is also a valid document ID. */
 export function getUnitNumberKey(unitNumber: string): string {
+  // Pasted text can hold no-break or repeated spaces, which look like a single space.
+  const normalizedText = unitNumber.trim().replace(/\s+/g, " ").normalize("NFC").toLowerCase();
   // The prefix rules out the reserved document IDs ".", ".." and "__name__".
-  return `u-${encodeURIComponent(unitNumber.trim().normalize("NFC").toLowerCase())}`;
+  return `u-${encodeURIComponent(normalizedText)}`;
 }
 
 /** Returns a key whose code-unit order is the natural order: T-2 precedes T-10. */

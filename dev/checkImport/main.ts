@@ -14,7 +14,7 @@ function runCommand([fileArgument, ...extraArguments]: string[]): number {
     return EXIT_STATUS.invalidArgument;
   }
   // npm runs scripts in the package root, and INIT_CWD is the directory in which it was invoked.
-  const filePath = path.resolve(process.env.INIT_CWD ?? ".", fileArgument);
+  const filePath = path.resolve(String(process.env.INIT_CWD ?? "."), fileArgument);
   try {
     return printReport(filePath);
   } catch (error) {

@@ -1,7 +1,8 @@
 import { getAlarmStatus } from "@/domain/alarmStatus";
 import type { AlarmStatus } from "@/domain/alarmStatus";
+import { ALARM_TITLES } from "@/domain/alarmText";
 import { formatPressureValue, formatTemperatureValue } from "@/domain/measurements";
-import type { Alarm, AlarmReason, DisplayUnits, User, Vehicle } from "@/domain/model";
+import type { Alarm, DisplayUnits, User, Vehicle } from "@/domain/model";
 import { formatCsv } from "./csvText";
 
 const HEADER = [
@@ -17,12 +18,6 @@ const HEADER = [
   "Uncoupled (UTC)",
   "Cleared (UTC)",
 ];
-const REASON_LABELS: Record<AlarmReason, string> = {
-  leak: "Leak",
-  low: "Low pressure",
-  temp: "High temperature",
-  high: "High pressure",
-};
 const STATUS_LABELS: Record<AlarmStatus, string> = {
   active: "Active",
   unresolved: "Unresolved",
@@ -43,7 +38,7 @@ export function formatAlarmsCsv(alarms: readonly Alarm[], context: AlarmExportCo
   const rows = alarms.map((alarm) => [
     unitNumbers.get(alarm.vehicleId) ?? alarm.vehicleId,
     alarm.position,
-    REASON_LABELS[alarm.reason],
+    ALARM_TITLES[alarm.reason],
     ...createValueCells(alarm, context.displayUnits),
     driverNames.get(alarm.driverId) ?? alarm.driverId,
     alarm.resolvedBy ? "Repaired" : STATUS_LABELS[getAlarmStatus(alarm)],

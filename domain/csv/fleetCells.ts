@@ -36,8 +36,9 @@ export function parsePositionCell(text: string): Position | null {
   return match ? match.slice(1).filter(Boolean).join("-") : null;
 }
 
-/** Converts "90 psi" to "90" if `unit` is psi. Any other unit stays, and so fails validation. */
-export function removeUnitSuffix(text: string, unit: PressureUnit | TempUnit): string {
+/** Converts "9E+01" or "90 psi" to "90". A suffix other than `unit` stays and fails validation. */
+export function normalizeLimitCell(text: string, unit: PressureUnit | TempUnit): string {
+  if (/^\d([.,]\d+)?E\+?\d+$/i.test(text)) return String(Number(text.replace(",", ".")));
   const [, value = "", suffix = ""] = /^([\d.,\s]+)°?([a-z]+)$/i.exec(text) ?? [];
   return suffix.toLowerCase() === unit.toLowerCase() ? value : text;
 }

@@ -120,5 +120,9 @@ function formatLabel(column: Column, unit: string | undefined): string {
 }
 
 function normalizeLabel(label: string): string {
-  return label.toLowerCase().replace(/[^a-z0-9#]/g, "");
+  // NFKC expands the single characters ℃ and ℉.
+  return label
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/[^a-z0-9#]/g, "");
 }

@@ -1,5 +1,7 @@
 import Papa from "papaparse";
+import { parseSensorId } from "@/domain/sensorIds";
 import { unescapeCell } from "./csvText";
+import { parseAxlesCell, parsePositionCell, parseTypeCell } from "./fleetCells";
 import {
   COLUMNS,
   formatColumnList,
@@ -20,6 +22,7 @@ const ENCODING_MESSAGE =
   "This is not a UTF-8 CSV file. In your spreadsheet, choose Save As, then “CSV UTF-8”.";
 const QUOTE_MESSAGE =
   'A cell starts with a quotation mark (") but does not end with one. Close or remove the mark.';
+const DATA_ABOVE_HEADER_MESSAGE = "This row is above the header. Move the header to the top.";
 
 /** One data row as text. */
 export interface FleetRecord {
@@ -48,6 +51,8 @@ export function readFleetRecords(bytes: Uint8Array): FleetRecord[] {
       } else if (header) {
         const record = createRecord(values, row, header);
         if (record.hasExtraCells || Object.keys(record.cells).length > 0) records.push(record);
+      } else if (hasFleetData(values)) {
+        throw new FileRefusedError(DATA_ABOVE_HEADER_MESSAGE, row);
       }
     },
   });
@@ -94,6 +99,12 @@ function normalizeCell(value: string): string {
 function isHeaderRow(values: readonly string[]): boolean {
   // The first test spares data rows the cost of matching every cell against every label.
   return /sensor/i.test(values.join()) && listMissingColumns(values).length === 0;
+}
+
+/** Distinguishes a title from a data row that sorting has moved above the header. */
+function hasFleetData(values: readonly string[]): boolean {
+  if (values.some(parseTypeCell) && values.some(parseAxlesCell)) return true;
+  return values.some(parsePositionCell) && values.some(parseSensorId);
 }
 
 function createRecord(values: readonly string[], row: number, header: FleetHeader): FleetRecord {

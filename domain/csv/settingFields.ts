@@ -11,7 +11,7 @@ import {
   validateYear,
 } from "@/domain/vehicleValidation";
 import { normalizeVin } from "@/domain/vin";
-import { parseAxlesCell, parseTypeCell, removeUnitSuffix } from "./fleetCells";
+import { normalizeLimitCell, parseAxlesCell, parseTypeCell } from "./fleetCells";
 import { COLUMN_LABELS } from "./fleetHeader";
 import type { Column, FleetHeader } from "./fleetHeader";
 import type { FleetRecord } from "./readFleetRecords";
@@ -60,8 +60,8 @@ export const HIGH_FIELD = createPressureField("highKpa");
 export const HIGH_TEMP_FIELD: SettingField<number> = {
   column: "highTempC",
   validate: (text, { highTempC: unit }) =>
-    validateTemperatureLimit(removeUnitSuffix(text, unit), unit),
-  parse: (text, { highTempC: unit }) => parseTemperature(removeUnitSuffix(text, unit), unit),
+    validateTemperatureLimit(normalizeLimitCell(text, unit), unit),
+  parse: (text, { highTempC: unit }) => parseTemperature(normalizeLimitCell(text, unit), unit),
 };
 
 /**
@@ -93,7 +93,7 @@ function createPressureField(column: "lowKpa" | "highKpa"): SettingField<number>
   return {
     column,
     validate: (text, units) =>
-      validatePressureLimit(removeUnitSuffix(text, units[column]), units[column]),
-    parse: (text, units) => parsePressure(removeUnitSuffix(text, units[column]), units[column]),
+      validatePressureLimit(normalizeLimitCell(text, units[column]), units[column]),
+    parse: (text, units) => parsePressure(normalizeLimitCell(text, units[column]), units[column]),
   };
 }
