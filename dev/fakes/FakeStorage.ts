@@ -9,14 +9,17 @@ export class FakeStorage implements KeyValueStorage {
   constructor(private readonly environment: PhoneEnvironment) {}
 
   getAllKeys(): Promise<string[]> {
-    return this.runRead(() => [...this.items.keys()]);
+    return this.runOperation(() => [...this.items.keys()]);
   }
 
   multiGet(keys: readonly string[]): Promise<[string, string | null][]> {
-    return this.runRead(() => keys.map((key) => [key, this.items.get(key) ?? null]));
+    return this.runOperation(() => keys.map((key) => [key, this.items.get(key) ?? null]));
   }
 
   multiSet(entries: [string, string][]): Promise<void> {
+    if (this.environment.store.getState().storageFault === "full") {
+      return Promise.reject(new Error("database or disk is full"));
+    }
     return this.runWrite(entries, ([key, value]) => this.items.set(key, value));
   }
 
@@ -24,24 +27,21 @@ export class FakeStorage implements KeyValueStorage {
     return this.runWrite(keys, (key) => this.items.delete(key));
   }
 
-  private runRead<Result>(readItems: () => Result): Promise<Result> {
+  private runOperation<Result>(accessItems: () => Result): Promise<Result> {
     const { store, process } = this.environment;
     if (store.getState().storageFault === "unreadable") {
       return Promise.reject(new Error("database disk image is malformed"));
     }
-    return process.bindPromise(Promise.resolve(readItems()));
+    return process.bindPromise(Promise.resolve(accessItems()));
   }
 
   private runWrite<Change>(
     changes: readonly Change[],
     applyChange: (change: Change) => void,
   ): Promise<void> {
-    const { store, process } = this.environment;
-    if (store.getState().storageFault !== "none") {
-      return Promise.reject(new Error("database or disk is full"));
-    }
-    changes.forEach(applyChange);
-    this.writeCount += changes.length;
-    return process.bindPromise(Promise.resolve());
+    return this.runOperation(() => {
+      changes.forEach(applyChange);
+      this.writeCount += changes.length;
+    });
   }
 }

@@ -13,7 +13,7 @@ function reportInvalidInput(message: string): void {
 function readReplay(file: string): Replay | null {
   try {
     // npm runs scripts in the project root and keeps the caller's directory in INIT_CWD.
-    const bytes = readFileSync(path.resolve(process.env.INIT_CWD ?? "", file));
+    const bytes = readFileSync(path.resolve(String(process.env.INIT_CWD ?? "."), file));
     return parseReplay(new TextDecoder().decode(bytes));
   } catch (error) {
     reportInvalidInput(`${file}: ${error instanceof Error ? error.message : String(error)}`);

@@ -10,7 +10,7 @@ import type { Alert } from "./AlertPlayer";
 const ALARM_REPEAT_INTERVAL_MS = 60_000;
 const MAX_INDIVIDUAL_LINE_COUNT = 3;
 
-/** "first" follows a raise or an escalation. */
+/** A "first" line may be new to the driver, so the Acknowledge button does not cancel it. */
 type AnnouncementKind = "first" | "repeat";
 
 /** Decides which alarm sounds next, and repeats each one until it is acknowledged. */
@@ -46,18 +46,21 @@ export class AlarmAnnouncer {
   }
 
   private handleAlarmEvent({ transition, alarm }: AlarmEvent): void {
+    const alarmId = alarm.record.id;
     switch (transition) {
       case "raised":
       case "escalated":
+        // A line in progress predates the escalation and does not count as its announcement.
+        if (alarmId === this.soundingAlarmId) this.soundingAlarmId = null;
         return this.announceAlarm(alarm, "first");
       case "restored":
       case "continued":
-        if (!this.repeatTimers.get(alarm.record.id)?.isPending()) this.repeatAlarm(alarm.record.id);
+        if (!this.repeatTimers.get(alarmId)?.isPending()) this.repeatAlarm(alarmId, "first");
         return;
       case "acknowledged":
       case "cleared":
       case "ended":
-        return this.silenceAlarm(alarm.record.id);
+        return this.silenceAlarm(alarmId);
       case "recovering":
       case "updated":
         return;
@@ -68,7 +71,7 @@ export class AlarmAnnouncer {
     const alarmId = alarm.record.id;
     const timer =
       this.repeatTimers.get(alarmId) ??
-      this.context.scope.createTimer(() => this.repeatAlarm(alarmId));
+      this.context.scope.createTimer(() => this.repeatAlarm(alarmId, "repeat"));
     this.repeatTimers.set(alarmId, timer);
     timer.start(ALARM_REPEAT_INTERVAL_MS);
     if (this.waitingAlarms.get(alarmId) !== "first") this.waitingAlarms.set(alarmId, kind);
@@ -76,11 +79,11 @@ export class AlarmAnnouncer {
     this.announcements.emit(alarm);
   }
 
-  private repeatAlarm(alarmId: string): void {
+  private repeatAlarm(alarmId: string, kind: AnnouncementKind): void {
     const alarm = this.alarms.findAlarm(alarmId);
     if (!alarm || alarm.record.ackAt) return;
     if (isStale(alarm.reading.at, this.context.scheduler.getTime())) return;
-    this.announceAlarm(alarm, "repeat");
+    this.announceAlarm(alarm, kind);
   }
 
   private silenceAlarm(alarmId: string): void {

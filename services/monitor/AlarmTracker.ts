@@ -13,7 +13,14 @@ export interface AlarmEvent {
   alarm: OpenAlarm;
 }
 
-/** Holds at most one open alarm per sensor, and passes each change of its record to `saveRecord`. */
+interface AlarmPersistence {
+  /** Queues a new version of a record for the server. */
+  uploadRecord: (record: Alarm) => void;
+  /** Stores the open alarms on the phone. */
+  saveOpenAlarms: () => void;
+}
+
+/** Holds at most one open alarm per sensor, and persists each change of its record. */
 export class AlarmTracker {
   /** The open alarms, worst first. */
   readonly store = createStore<{ alarms: readonly OpenAlarm[] }>(() => ({ alarms: [] }));
@@ -22,7 +29,7 @@ export class AlarmTracker {
 
   constructor(
     private readonly context: UserContext,
-    private readonly saveRecord: (record: Alarm) => void,
+    private readonly persistence: AlarmPersistence,
   ) {}
 
   hasAlarm(sensorId: string): boolean {
@@ -44,10 +51,20 @@ export class AlarmTracker {
         driverId: user.id,
         raisedAt: scheduler.getTimestamp(),
       }));
-      if (alarm && openAlarm) this.applyEvent({ transition: "ended", alarm: openAlarm });
-      if (alarm) return this.applyEvent({ transition: "raised", alarm });
+      if (alarm) {
+        // Raised first, so that no listener sees the tire without an alarm.
+        this.applyEvent({ transition: "raised", alarm });
+        if (openAlarm) this.events.emit({ transition: "ended", alarm: openAlarm });
+        return;
+      }
     }
     if (openAlarm) this.applyEvent(reduceAlarm(openAlarm, reading, scheduler.getTimestamp()));
+  }
+
+  /** Applies an abnormal `reading` again. Only a new packet replaces an ended record. */
+  reapplyReading(tire: Tire, reading: Reading, couplingId: string): void {
+    if (this.alarmsBySensorId.get(reading.sensorId)?.record.endedAt) return;
+    this.applyReading(tire, reading, couplingId);
   }
 
   /** Does nothing if `alarmId` is not open or is already acknowledged. */
@@ -67,7 +84,7 @@ export class AlarmTracker {
         alarm: { ...progress, tire, normalPacketCount: 0 },
       });
     } else if (!record.endedAt) {
-      this.saveRecord({ ...record, endedAt: this.context.scheduler.getTimestamp() });
+      this.persistence.uploadRecord({ ...record, endedAt: this.context.scheduler.getTimestamp() });
     }
   }
 
@@ -86,8 +103,9 @@ export class AlarmTracker {
   /** Ends every record, as an admin's release does on the server. The alarms keep sounding. */
   endRecords(): void {
     const endedAt = this.context.scheduler.getTimestamp();
-    for (const alarm of this.alarmsBySensorId.values())
+    for (const alarm of this.alarmsBySensorId.values()) {
       this.changeRecord("updated", alarm, { endedAt });
+    }
   }
 
   private changeRecord(
@@ -102,13 +120,14 @@ export class AlarmTracker {
     const { transition, alarm } = event;
     const { sensorId } = alarm.reading;
     const previousRecord =
-      transition === "restored" ? alarm.record : this.alarmsBySensorId.get(sensorId)?.record;
+      transition === "restored" ? alarm.record : this.findAlarm(alarm.record.id)?.record;
     if (transition === "cleared" || transition === "ended") this.alarmsBySensorId.delete(sensorId);
     else this.alarmsBySensorId.set(sensorId, alarm);
 
     this.store.setState({ alarms: [...this.alarmsBySensorId.values()].sort(compareSeverity) });
     this.events.emit(event);
-    if (previousRecord?.endedAt || shallow(previousRecord, alarm.record)) return;
-    this.saveRecord(alarm.record);
+    if (shallow(previousRecord, alarm.record)) return;
+    if (!previousRecord?.endedAt) this.persistence.uploadRecord(alarm.record);
+    this.persistence.saveOpenAlarms();
   }
 }

@@ -24,9 +24,9 @@ export class MonitoringService {
     syncQueue: SyncQueue,
     private readonly checkpoint: CheckpointState,
   ) {
-    this.alarms = new AlarmTracker(context, (alarm) => {
-      syncQueue.enqueueOperation({ type: "saveAlarm", alarm });
-      this.saveCheckpoint();
+    this.alarms = new AlarmTracker(context, {
+      uploadRecord: (alarm) => syncQueue.enqueueOperation({ type: "saveAlarm", alarm }),
+      saveOpenAlarms: () => this.saveCheckpoint(),
     });
     this.monitor = new TireMonitor(context, this.alarms, this.tires);
     this.heartbeat = new Heartbeat(context, checkpoint);

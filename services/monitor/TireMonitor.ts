@@ -123,7 +123,7 @@ export class TireMonitor {
     for (const { tire, history } of this.sensors.values()) {
       const reading = history.getLatestReading();
       if (reading && evaluateTireState(reading, tire.limits, now).state === "alarm") {
-        this.alarms.applyReading(tire, reading, this.couplingId);
+        this.alarms.reapplyReading(tire, reading, this.couplingId);
       }
     }
   }

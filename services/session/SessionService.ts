@@ -47,8 +47,9 @@ export class SessionService {
       this.applyProfile(await this.core.scheduler.applyTimeout(request, SIGN_IN_TIMEOUT_MS));
     } catch (error) {
       // The profile watcher may have settled the outcome first.
-      const { user, errorCode } = this.store.getState();
-      if (!user && !errorCode) this.store.setState({ errorCode: getErrorCode(error) });
+      const { authStatus, errorCode } = this.store.getState();
+      if (authStatus === "confirmed" || errorCode) return;
+      this.store.setState({ errorCode: getErrorCode(error) });
     }
   }
 

@@ -113,8 +113,12 @@ export class LocalStore {
   private async saveBatch(changes: [string, string | null][]): Promise<void> {
     const entries = changes.filter((change): change is [string, string] => change[1] !== null);
     const removedKeys = changes.filter(([, json]) => json === null).map(([key]) => key);
-    if (entries.length > 0) await this.storage.multiSet(entries);
-    if (removedKeys.length > 0) await this.storage.multiRemove(removedKeys);
+    try {
+      if (entries.length > 0) await this.storage.multiSet(entries);
+    } finally {
+      // Full storage still accepts removals, which free space and make a sign-out permanent.
+      if (removedKeys.length > 0) await this.storage.multiRemove(removedKeys);
+    }
     for (const [key, json] of changes) {
       if (this.unsavedChanges.get(key) === json) this.unsavedChanges.delete(key);
     }

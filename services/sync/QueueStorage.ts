@@ -36,12 +36,15 @@ export class QueueStorage {
   async restoreOperations(): Promise<void> {
     const storedEntries = await this.localStore.readCollection(this.collection);
     storedEntries.sort((first, second) => first.sequence - second.sequence);
-    const addedOperations = this.listOperations();
-    this.entries.clear();
-    for (const entry of storedEntries) this.entries.set(getRecordId(entry.operation), entry);
-    this.nextSequence = (storedEntries.at(-1)?.sequence ?? -1) + 1;
-    this.isRestored = true;
-    for (const operation of addedOperations) this.putOperation(operation);
+    this.prependEntries(storedEntries, (storedEntries.at(-1)?.sequence ?? -1) + 1);
+  }
+
+  /**
+   * Continues without the stored operations, which stay in storage for the next launch.
+   * `nextSequence` must exceed their sequence numbers.
+   */
+  skipStoredOperations(nextSequence: number): void {
+    this.prependEntries([], nextSequence);
   }
 
   listOperations(): SyncOperation[] {
@@ -66,5 +69,14 @@ export class QueueStorage {
     if (this.entries.get(recordId)?.operation !== operation) return;
     this.entries.delete(recordId);
     this.localStore.removeItem(getCollectionItem(this.collection, recordId));
+  }
+
+  private prependEntries(storedEntries: readonly QueueEntry[], nextSequence: number): void {
+    const addedOperations = this.listOperations();
+    this.entries.clear();
+    for (const entry of storedEntries) this.entries.set(getRecordId(entry.operation), entry);
+    this.nextSequence = nextSequence;
+    this.isRestored = true;
+    for (const operation of addedOperations) this.putOperation(operation);
   }
 }

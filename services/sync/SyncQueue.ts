@@ -8,6 +8,7 @@ import { getDriverStorage, type SyncOperation } from "@/services/storage/storage
 import { getRecordId, QueueStorage } from "./QueueStorage";
 
 const SEND_TIMEOUT_MS = 30_000;
+const MAX_RESTORE_ATTEMPT_COUNT = 3;
 
 interface SyncQueueState {
   isRestored: boolean;
@@ -35,6 +36,7 @@ export class SyncQueue {
   private readonly storage: QueueStorage;
   private readonly backoff: Backoff;
   private isFlushing = false;
+  private restoreAttemptCount = 0;
 
   constructor(
     private readonly context: UserContext,
@@ -112,7 +114,15 @@ export class SyncQueue {
   }
 
   private async restoreQueue(): Promise<void> {
-    await this.storage.restoreOperations();
+    this.restoreAttemptCount += 1;
+    try {
+      await this.storage.restoreOperations();
+    } catch (error) {
+      if (this.restoreAttemptCount < MAX_RESTORE_ATTEMPT_COUNT) throw error;
+      // New records, changed limits and the recovery of the coupling all wait for `isRestored`.
+      this.context.logger.logError("The stored queue is unreadable and was skipped", error);
+      this.storage.skipStoredOperations(this.context.scheduler.getTime());
+    }
     this.store.setState({ isRestored: true, operations: this.storage.listOperations() });
   }
 

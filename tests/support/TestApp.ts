@@ -37,6 +37,33 @@ export class TestApp extends AppHarness {
     }
   }
 
+  /** Emits `count` packets as `emitPacket` does. */
+  emitPackets(count, position, values = {}) {
+    for (let index = 0; index < count; index += 1) this.emitPacket(position, values);
+  }
+
+  /** Emits 590 kPa and advances the clock to the end of the tone and the voice line. */
+  async raiseAlarm(position = "A1-L", vehicleId = TRACTOR_ID) {
+    this.emitPacket(position, { kpa: 590 }, vehicleId);
+    await this.clock.advanceTime(5000);
+  }
+
+  async acknowledgeAlarms() {
+    this.driver.announcer.acknowledgeAnnouncedAlarms();
+    await flushPromises();
+  }
+
+  /** Ends the driver's coupling on the server, as an admin does. */
+  async releaseCoupling() {
+    this.server.releaseCoupling(this.getCoupling().coupling.id, this.connection.getTimestamp());
+    await flushPromises();
+  }
+
+  async signOut() {
+    this.services.session.signOut();
+    await flushPromises();
+  }
+
   getTire(position, vehicleId = TRACTOR_ID) {
     const { units } = this.driver.monitoring.tires.store.getState();
     return units
@@ -55,6 +82,18 @@ export class TestApp extends AppHarness {
 
   listServerAlarms() {
     return [...this.server.alarms.values()];
+  }
+
+  listQueuedOperations() {
+    return this.driver.syncQueue.store.getState().operations;
+  }
+
+  listRefusals() {
+    return this.driver.refusalLog.store.getState().refusals;
+  }
+
+  listVisibleNotifications() {
+    return this.phone.notifier.store.getState().visibleNotifications;
   }
 
   listOutputs(type) {
