@@ -45,7 +45,14 @@ module.exports = {
   // The first render compiles React Native, which is slow on a cold cache.
   testTimeout: 120_000,
   projects: [
-    createNodeProject("unit", ["domain", "services", "constants", "dev", "functions/src"]),
+    createNodeProject("unit", [
+      "domain",
+      "services",
+      "constants",
+      "dev",
+      "functions/src",
+      "tests/faults",
+    ]),
     createNodeProject("emulator", ["tests/rules", "tests/integration"]),
     createNodeProject("build", ["tests/build"]),
     ...PLATFORMS.flatMap((platform) => [
