@@ -12,7 +12,6 @@ import type { FleetFixture } from "./fixtures";
 import { setUpCoupledFleet, setUpFleet } from "./fixtures";
 import { createClient, expectAtomicWrites } from "./rulesClient";
 import {
-  buildBindingWrite,
   buildSensorAddition,
   buildSensorChange,
   buildSensorRemoval,
