@@ -5,6 +5,7 @@ export function registerCleanup(cleanup: () => Promise<unknown>) {
   cleanups.unshift(cleanup);
 }
 
-afterAll(async () => {
+// Playwright has no such global, and ends its worker process itself.
+globalThis.afterAll?.(async () => {
   for (const cleanup of cleanups.splice(0)) await cleanup();
 });

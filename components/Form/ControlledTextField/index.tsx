@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { Controller, type Control, type FieldPathByValue, type FieldValues } from "react-hook-form";
+import { TextField, type TextFieldProps } from "@/components/Form/TextField";
+
+interface ControlledTextFieldProps<Values extends FieldValues> extends Omit<
+  TextFieldProps,
+  "value" | "error" | "onChangeText" | "onBlur" | "ref"
+> {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A TextField whose value and error belong to a react-hook-form field. */
+export function ControlledTextField<Values extends FieldValues>({
+  control,
+  name,
+  ...textFieldProps
+}: ControlledTextFieldProps<Values>): ReactNode {
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field: { ref, value, onChange, onBlur }, fieldState }) => (
+        <TextField
+          {...textFieldProps}
+          ref={ref}
+          value={value}
+          error={fieldState.error?.message}
+          onChangeText={onChange}
+          onBlur={onBlur}
+        />
+      )}
+    />
+  );
+}
