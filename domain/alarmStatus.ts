@@ -7,3 +7,14 @@ export function getAlarmStatus(alarm: Pick<Alarm, "clearedAt" | "endedAt">): Ala
   if (alarm.clearedAt) return "cleared";
   return alarm.endedAt ? "unresolved" : "active";
 }
+
+export const ALARM_STATUS_LABELS: Record<AlarmStatus, string> = {
+  active: "Active",
+  unresolved: "Unresolved",
+  cleared: "Cleared",
+};
+
+/** Returns the label of the status of `alarm`, or "Repaired" if an admin cleared it. */
+export function formatAlarmStatus(alarm: Alarm): string {
+  return alarm.resolvedBy ? "Repaired" : ALARM_STATUS_LABELS[getAlarmStatus(alarm)];
+}

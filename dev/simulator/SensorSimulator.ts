@@ -9,7 +9,7 @@ import { SimulatedSensor } from "./SimulatedSensor";
 export const SPARE_SENSOR_IDS = ["51D1F5", "8A0C33", "8A0D9E"];
 
 const NEARBY_UNITS = ["T-101", "TR-5307", "TR-2814"].map(getSeedUnit);
-const TICK_INTERVAL_MS = 1000;
+export const TICK_INTERVAL_MS = 1000;
 const SPARE_COLD_KPA = 660;
 const COLD_TO_LOW_LIMIT_RATIO = 1.12;
 
@@ -23,7 +23,7 @@ export class SensorSimulator {
 
   constructor(private readonly phone: FakePhone) {
     this.setCoupledUnits([]);
-    setInterval(() => this.advanceTime(), TICK_INTERVAL_MS);
+    setInterval(() => this.runTick(), TICK_INTERVAL_MS);
   }
 
   getSensor(sensorId: string, coldKpa = SPARE_COLD_KPA): SimulatedSensor {
@@ -45,7 +45,7 @@ export class SensorSimulator {
     this.isFullReportDue = true;
   }
 
-  private advanceTime(): void {
+  runTick(): void {
     const { scanner, store } = this.phone;
     for (const sensor of this.sensorsInRange) {
       sensor.advanceTime(TICK_INTERVAL_MS);

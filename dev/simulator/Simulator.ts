@@ -3,7 +3,7 @@ import type { PhoneState } from "@/dev/fakes/phoneEnvironment";
 import type { Services } from "@/services/createServices";
 import { Emitter } from "@/services/runtime/Emitter";
 import { createOutputLog, type OutputLog } from "./outputLog";
-import { SensorSimulator } from "./SensorSimulator";
+import { SensorSimulator, TICK_INTERVAL_MS } from "./SensorSimulator";
 
 /** Controls the fake phone and the simulated sensors of the development entry. */
 export class Simulator {
@@ -39,7 +39,21 @@ export class Simulator {
     const { backgroundTask, store } = this.phone;
     store.setState({ isForeground: false });
     backgroundTask.stopEvents();
-    store.setState(({ clockOffsetMs }) => ({ clockOffsetMs: clockOffsetMs + durationMs }));
+    this.advanceClock(durationMs);
     store.setState({ isForeground: true });
+  }
+
+  /** Runs the sensors and the phone's clock through `durationMs` at once. */
+  skipTime(durationMs: number): void {
+    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += TICK_INTERVAL_MS) {
+      this.advanceClock(TICK_INTERVAL_MS);
+      this.sensors.runTick();
+    }
+  }
+
+  private advanceClock(durationMs: number): void {
+    this.phone.store.setState(({ clockOffsetMs }) => ({
+      clockOffsetMs: clockOffsetMs + durationMs,
+    }));
   }
 }

@@ -1,5 +1,4 @@
-import { getAlarmStatus } from "@/domain/alarmStatus";
-import type { AlarmStatus } from "@/domain/alarmStatus";
+import { formatAlarmStatus } from "@/domain/alarmStatus";
 import { ALARM_TITLES } from "@/domain/alarmText";
 import { formatPressureValue, formatTemperatureValue } from "@/domain/measurements";
 import type { Alarm, DisplayUnits, User, Vehicle } from "@/domain/model";
@@ -18,11 +17,6 @@ const HEADER = [
   "Uncoupled (UTC)",
   "Cleared (UTC)",
 ];
-const STATUS_LABELS: Record<AlarmStatus, string> = {
-  active: "Active",
-  unresolved: "Unresolved",
-  cleared: "Cleared",
-};
 
 export interface AlarmExportContext {
   /** Includes deleted vehicles, because their alarms remain. */
@@ -41,7 +35,7 @@ export function formatAlarmsCsv(alarms: readonly Alarm[], context: AlarmExportCo
     ALARM_TITLES[alarm.reason],
     ...createValueCells(alarm, context.displayUnits),
     driverNames.get(alarm.driverId) ?? alarm.driverId,
-    alarm.resolvedBy ? "Repaired" : STATUS_LABELS[getAlarmStatus(alarm)],
+    formatAlarmStatus(alarm),
     ...[alarm.raisedAt, alarm.ackAt, alarm.endedAt, alarm.clearedAt].map(formatTimeCell),
   ]);
   return formatCsv([HEADER, ...rows]);

@@ -9,6 +9,7 @@ import { SectionLabel } from "@/components/SectionLabel";
 import type { Simulator } from "@/dev/simulator/Simulator";
 
 const SUSPENSION_MS = 12 * 60_000;
+const SKIP_MS = 5 * 60_000;
 
 /** `faultValue` is the value of `field` while the switch is on. */
 const FAULTS = [
@@ -69,6 +70,11 @@ export function PhoneControls({ simulator }: { simulator: Simulator }): ReactNod
         label="System stops the task for 12 minutes"
         variant="neutral"
         onPress={() => simulator.suspendApp(SUSPENSION_MS)}
+      />
+      <Button
+        label="Skip ahead 5 minutes"
+        variant="neutral"
+        onPress={() => simulator.skipTime(SKIP_MS)}
       />
       <SectionLabel label="Permissions" />
       <ListGroup>

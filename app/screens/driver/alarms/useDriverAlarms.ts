@@ -1,0 +1,45 @@
+import { useCallback } from "react";
+import type { Alarm } from "@/domain/model";
+import { usePagedQuery, type PagedQuery } from "@/hooks/usePagedQuery";
+import { useDriverServices } from "@/hooks/useServices";
+import { useStoreValue } from "@/hooks/useStoreValue";
+import type { Observer } from "@/services/ports/subscription";
+
+interface DriverAlarms {
+  /** Worst first. */
+  openAlarms: Alarm[];
+  /** Newest first. */
+  pastAlarms: Alarm[];
+  queuedIds: ReadonlySet<string>;
+  query: PagedQuery<Alarm>;
+}
+
+/** Merges the server's records with this phone's, which are newer and also exist offline. */
+export function useDriverAlarms(): DriverAlarms {
+  const { fleetRepository, monitoring, syncQueue, user } = useDriverServices();
+  const watchAlarms = useCallback(
+    (limit: number, observer: Observer<Alarm[]>) =>
+      fleetRepository.watchAlarms({ driverId: user.id }, limit, observer),
+    [fleetRepository, user.id],
+  );
+  const query = usePagedQuery("driver alarms", watchAlarms);
+  const openAlarms = useStoreValue(monitoring.alarms.store, (state) => state.alarms).map(
+    (alarm) => alarm.record,
+  );
+  const queuedAlarms = useStoreValue(syncQueue.store, (state) => state.operations).flatMap(
+    (operation) => (operation.type === "saveAlarm" ? [operation.alarm] : []),
+  );
+
+  const alarmsById = new Map(
+    [...(query.items ?? []), ...queuedAlarms].map((alarm) => [alarm.id, alarm]),
+  );
+  for (const alarm of openAlarms) alarmsById.delete(alarm.id);
+  return {
+    openAlarms,
+    pastAlarms: [...alarmsById.values()].sort(
+      (first, second) => Date.parse(second.raisedAt) - Date.parse(first.raisedAt),
+    ),
+    queuedIds: new Set(queuedAlarms.map((alarm) => alarm.id)),
+    query,
+  };
+}

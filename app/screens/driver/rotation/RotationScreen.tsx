@@ -1,0 +1,105 @@
+import { useState, type ReactNode } from "react";
+import type { DriverScreenProps } from "@/app/navigation/driverRoutes";
+import { Button } from "@/components/Button";
+import { SegmentedControl } from "@/components/Form/SegmentedControl";
+import { Header } from "@/components/Header";
+import { Screen } from "@/components/Screen";
+import { SensorTile } from "@/components/SensorTile";
+import { Text } from "@/components/Text";
+import { TireMap } from "@/components/TireMap";
+import { showToast } from "@/components/Toast";
+import { formatUnitRole } from "@/domain/couplings";
+import type { Position } from "@/domain/model";
+import { useDriverServices } from "@/hooks/useServices";
+import { useStoreValue } from "@/hooks/useStoreValue";
+import { RotationPreview } from "./RotationPreview";
+
+const SELECTION_FLAGS = ["FROM", "TO"];
+
+export function RotationScreen({
+  navigation,
+  route: { params },
+}: DriverScreenProps<"Rotation">): ReactNode {
+  const { coupling, monitoring } = useDriverServices();
+  const units = useStoreValue(monitoring.tires.store, (state) => state.units);
+  const [vehicleId, setVehicleId] = useState(params?.vehicleId);
+  const [tappedPositions, setTappedPositions] = useState<Position[]>(
+    params ? [params.position] : [],
+  );
+  const unit = units.find(({ vehicle }) => vehicle.id === vehicleId) ?? units[0];
+  if (!unit) return null;
+
+  const { vehicle, sensors } = unit;
+  // A selection counts only while its first position holds a sensor.
+  const selection = sensors[tappedPositions[0] ?? ""] ? tappedPositions : [];
+  const [fromPosition, toPosition] = selection;
+  const isMove = toPosition !== undefined && !sensors[toPosition];
+
+  function selectUnit(nextVehicleId: string): void {
+    setVehicleId(nextVehicleId);
+    setTappedPositions([]);
+  }
+
+  function selectPosition(position: Position): void {
+    if (selection.includes(position))
+      setTappedPositions(selection.slice(0, selection.indexOf(position)));
+    else if (fromPosition) setTappedPositions([fromPosition, position]);
+    else if (sensors[position]) setTappedPositions([position]);
+    else showToast("Start with a tire that has a sensor.", "info");
+  }
+
+  function saveRotation(): void {
+    if (!fromPosition || !toPosition) return;
+    coupling.rotateSensors({ vehicleId: vehicle.id, fromPosition, toPosition });
+    showToast(
+      isMove
+        ? `Moved ${fromPosition} to ${toPosition}`
+        : `Swapped ${fromPosition} and ${toPosition}`,
+    );
+    setTappedPositions([]);
+  }
+
+  return (
+    <Screen
+      header={<Header title="Rotate tires" onClose={() => navigation.goBack()} />}
+      footer={
+        <Button
+          label={isMove ? "Move sensor" : "Swap sensors"}
+          isDisabled={!toPosition}
+          onPress={saveRotation}
+        />
+      }
+    >
+      {units.length > 1 && (
+        <SegmentedControl
+          accessibilityLabel="Unit"
+          options={units.map((option, index) => ({
+            value: option.vehicle.id,
+            label: formatUnitRole(index),
+          }))}
+          value={vehicle.id}
+          onChange={selectUnit}
+        />
+      )}
+      <Text variant="detail" color="textSecondary" align="center">
+        Tap the tire that moved, then where it is now.
+      </Text>
+      <TireMap
+        units={[{ ...vehicle, title: vehicle.unitNumber, subtitle: "Front" }]}
+        renderTire={(position) => (
+          <SensorTile
+            position={position}
+            sensorId={sensors[position]}
+            emptyIcon="minus"
+            isSelected={selection.includes(position)}
+            flag={SELECTION_FLAGS[selection.indexOf(position)]}
+            onPress={() => selectPosition(position)}
+          />
+        )}
+      />
+      {fromPosition && toPosition && (
+        <RotationPreview fromPosition={fromPosition} toPosition={toPosition} isMove={isMove} />
+      )}
+    </Screen>
+  );
+}
