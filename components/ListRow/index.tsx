@@ -11,6 +11,8 @@ import { SPACING } from "@/constants/spacing";
 interface RowContentProps {
   title: string;
   subtitle?: string;
+  /** A line in the warning color under the subtitle. */
+  warning?: string | null;
   icon?: IconName;
   iconTone?: Tone;
   leading?: ReactNode;
@@ -32,6 +34,7 @@ interface ListRowProps
 function RowContent({
   title,
   subtitle,
+  warning,
   icon,
   iconTone,
   leading,
@@ -50,6 +53,11 @@ function RowContent({
         {subtitle ? (
           <Text variant="detail" color="textSecondary">
             {subtitle}
+          </Text>
+        ) : null}
+        {warning ? (
+          <Text variant="detail" weight="medium" color="warnText">
+            {warning}
           </Text>
         ) : null}
       </View>
