@@ -48,6 +48,9 @@ const SCENES = {
   locationBlocked: { Drawing: PinDrawing, mark: BLOCKED_MARK },
   cameraBlocked: { Drawing: CameraDrawing, mark: BLOCKED_MARK },
   fileImport: { Drawing: SpreadsheetDrawing, mark: PLUS_MARK },
+  fileRefused: { Drawing: SpreadsheetDrawing, mark: BLOCKED_MARK },
+  importFinished: { Drawing: SpreadsheetDrawing, mark: CHECK_MARK },
+  importIncomplete: { Drawing: SpreadsheetDrawing, mark: WARNING_MARK },
 } satisfies Record<string, Scene>;
 
 export type IllustrationName = "truck" | keyof typeof SCENES;
