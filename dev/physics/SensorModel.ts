@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from "date-fns/constants";
+import type { TireAir } from "@/domain/advisories/gasLaw";
 import type { SensorPacket } from "@/domain/model";
 import type { SeededRandom } from "./SeededRandom";
 import { applyLag } from "./TireModel";
@@ -10,8 +11,6 @@ export interface SensorParameters {
   timeConstantMs: number;
   pressureStepKpa: number;
 }
-
-type TireAir = Pick<SensorPacket, "kpa" | "tempC">;
 
 const PRESSURE_NOISE_KPA = 2;
 const PACKET_LOSS_PROBABILITY = 0.15;

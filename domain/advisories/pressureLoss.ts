@@ -1,27 +1,49 @@
-import { millisecondsInMinute } from "date-fns/constants";
 import type { Advisory } from "./advisory";
-import { computeMedian } from "./median";
-import { getSampleAt, type Sample, type TireHistory } from "./tireHistory";
+import { ATMOSPHERIC_KPA, getPressureDrop } from "./gasLaw";
+import type { PressureWindow } from "./pressureWindows";
+import type { Sample } from "./tireHistory";
 
-const WINDOW_MS = 30 * millisecondsInMinute;
-const START_LOSS_FRACTION = 0.03;
-const END_LOSS_FRACTION = 0.005;
+// Drops and margins are fractions of absolute pressure: 0.01 is about 1.2 psi in a truck tire.
+const NOISE_MARGIN = 0.014;
+const MARGIN_PER_THERMAL_CHANGE = 0.65;
+/** The fastest that tires cool, which peers that have not reported since cannot show. */
+const MARGIN_PER_PEER_AGE_MINUTE = 0.008;
+const FAST_LEAK_DROP = 0.023;
 
-function getAirAmount({ kpa, tempC }: Sample): number {
-  return (kpa + 101.325) / (tempC + 273.15);
+/**
+ * Reports a leak if, in any of `windows` (shortest first), the pressure has dropped by a margin
+ * more than cooling explains. The margin grows while temperatures change and with
+ * `peerAgeMinutes`, the age of the newest readings from other tires.
+ */
+export function detectPressureLoss(
+  reading: Sample,
+  windows: readonly PressureWindow[],
+  peerAgeMinutes: number,
+): Advisory | null {
+  const peerAgeMargin = MARGIN_PER_PEER_AGE_MINUTE * peerAgeMinutes;
+  let thermalMargin = 0;
+  for (const window of windows) {
+    thermalMargin = Math.max(
+      thermalMargin,
+      MARGIN_PER_THERMAL_CHANGE * Math.abs(window.coolingDrop),
+    );
+    const margin = Math.hypot(NOISE_MARGIN, thermalMargin, peerAgeMargin);
+    if (window.drop > window.coolingDrop + margin) return createAdvisory(reading, window);
+  }
+  const [shortestWindow] = windows;
+  return shortestWindow && isFastLeak(reading, shortestWindow)
+    ? createAdvisory(reading, shortestWindow)
+    : null;
 }
 
-export function detectPressureLoss(
-  tire: TireHistory,
-  peers: readonly TireHistory[],
-  isActive: boolean,
-): Advisory | null {
-  const start = getSampleAt(tire, tire.latest.at - WINDOW_MS);
-  const getLoss = (history: TireHistory): number =>
-    1 - getAirAmount(history.latest) / getAirAmount(getSampleAt(history, start.at));
-  const peerLoss = peers.length > 0 ? computeMedian(peers.map(getLoss)) : 0;
-  const loss = getLoss(tire) - Math.max(0, peerLoss);
-  if (loss < (isActive ? END_LOSS_FRACTION : START_LOSS_FRACTION)) return null;
-  const minutes = Math.max(1, (tire.latest.at - start.at) / millisecondsInMinute);
-  return { type: "pressureLoss", kpaPerMinute: (loss * start.kpa) / minutes };
+/** Tests the unsmoothed `reading`, because smoothing would delay a fast leak by one report. */
+function isFastLeak(reading: Sample, { start, coolingDrop }: PressureWindow): boolean {
+  return getPressureDrop(start, reading) > Math.max(FAST_LEAK_DROP, coolingDrop + NOISE_MARGIN);
+}
+
+function createAdvisory(reading: Sample, { start, drop, axleDrop }: PressureWindow): Advisory {
+  const leakDrop = Math.max(drop, getPressureDrop(start, reading)) - axleDrop;
+  const lostKpa = leakDrop * (start.kpa + ATMOSPHERIC_KPA);
+  const minutes = Math.max(1, (reading.at - start.at) / 60_000);
+  return { type: "pressureLoss", kpaPerMinute: lostKpa / minutes };
 }

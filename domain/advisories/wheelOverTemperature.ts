@@ -1,3 +1,4 @@
+import { COMPARISON_EPSILON } from "@/domain/tireState";
 import type { Advisory } from "./advisory";
 import { computeMedian } from "./median";
 import { getAlignedSample, type TireHistory } from "./tireHistory";
@@ -11,11 +12,14 @@ export function detectWheelOverTemperature(
   otherTires: readonly TireHistory[],
   isActive: boolean,
 ): Advisory | null {
+  const thresholdC = (isActive ? END_EXCESS_C : START_EXCESS_C) - COMPARISON_EPSILON;
+  // The early return spares nearly every reading the alignment with each tire of the unit.
+  const maxOtherTempC = tire.latest.tempC - thresholdC;
+  if (!isActive && otherTires.every((other) => other.latest.tempC > maxOtherTempC)) return null;
   const excessC = computeMedian(
     otherTires.map(
       (other) => getAlignedSample(tire, other).tempC - getAlignedSample(other, tire).tempC,
     ),
   );
-  const thresholdC = isActive ? END_EXCESS_C : START_EXCESS_C;
   return excessC >= thresholdC ? { type: "wheelOverTemperature", excessC } : null;
 }

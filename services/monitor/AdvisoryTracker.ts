@@ -1,78 +1,134 @@
-import type { Advisory, AdvisoryType } from "@/domain/advisories/advisory";
+import type { Advisory } from "@/domain/advisories/advisory";
 import { detectDualMismatch } from "@/domain/advisories/dualMismatch";
+import { updateLeakState } from "@/domain/advisories/leakState";
 import { detectLowBattery } from "@/domain/advisories/lowBattery";
-import { detectPressureLoss } from "@/domain/advisories/pressureLoss";
+import type { PeerHistories } from "@/domain/advisories/pressureWindows";
 import { extendHistory, type TireHistory } from "@/domain/advisories/tireHistory";
-import { listTireNeighbors, type TireNeighbors } from "@/domain/advisories/tireNeighbors";
+import {
+  createTrackedTire,
+  linkTires,
+  listCurrentHistories,
+  NO_ADVISORIES,
+  type TrackedTire,
+} from "@/domain/advisories/trackedTire";
 import { detectWheelOverTemperature } from "@/domain/advisories/wheelOverTemperature";
 import type { Reading, Unit } from "@/domain/model";
 
-const NO_ADVISORIES: readonly Advisory[] = [];
-
-interface TrackedTire extends TireNeighbors {
-  history: TireHistory | null;
-  advisories: readonly Advisory[];
-}
+const RECENT_PEER_COUNT = 3;
 
 /** Holds the history and the advisories of each coupled tire, by sensor ID. */
 export class AdvisoryTracker {
   private tires = new Map<string, TrackedTire>();
+  /** The tires that reported last, newest first. */
+  private recentTires: TrackedTire[] = [];
 
+  /** State follows each sensor to its new position, and is dropped for sensors not in `units`. */
   setUnits(units: readonly Unit[]): void {
-    const tires = units.flatMap(listTireNeighbors).map((neighbors) => ({
-      history: null,
-      advisories: NO_ADVISORIES,
-      ...this.tires.get(neighbors.sensorId),
-      ...neighbors,
-    }));
+    const getTire = (sensorId: string): TrackedTire =>
+      this.tires.get(sensorId) ?? createTrackedTire(sensorId);
+    const tires = units.flatMap((unit) => linkTires(unit.sensors, getTire));
     this.tires = new Map(tires.map((tire) => [tire.sensorId, tire]));
+    this.recentTires = this.recentTires.filter((tire) => this.tires.has(tire.sensorId));
+    tires.forEach(refreshTire);
   }
 
   /** Returns the IDs of the sensors whose advisories changed. */
   addReading(reading: Reading, isInAlarm: boolean): string[] {
     const tire = this.tires.get(reading.sensorId);
     if (!tire) return [];
-    const history = extendHistory(tire.history, reading);
-    tire.history = history;
-    const isActive = (type: AdvisoryType): boolean =>
-      tire.advisories.some((advisory) => advisory.type === type);
-    const [mate] = this.listHistories(tire.mateId ? [tire.mateId] : []);
-    const advisories = [
-      isInAlarm && !isActive("pressureLoss")
-        ? null
-        : detectPressureLoss(
-            history,
-            this.listHistories(tire.axlePeerIds),
-            isActive("pressureLoss"),
-          ),
-      detectWheelOverTemperature(
-        history,
-        this.listHistories(tire.otherWheelEndIds),
-        isActive("wheelOverTemperature"),
-      ),
-      mate ? detectDualMismatch(history, mate, isActive("dualMismatch")) : null,
-      detectLowBattery(reading.batteryPct, isActive("lowBattery")),
-    ].filter((advisory) => advisory !== null);
-    if (JSON.stringify(advisories) === JSON.stringify(tire.advisories)) return [];
-    tire.advisories = advisories;
-    return [tire.sensorId];
+    const wasStale = tire.isStale;
+    tire.isStale = false;
+    tire.history = extendHistory(tire.history, reading);
+    tire.lowBattery = detectLowBattery(reading.batteryPct, tire.lowBattery !== null);
+
+    const recentPeers = this.recentTires
+      .filter((peer) => peer !== tire)
+      .slice(0, RECENT_PEER_COUNT);
+    this.recentTires = [tire, ...recentPeers];
+    tire.leak = updateLeakState(
+      tire.leak,
+      tire.history,
+      getLeakPeers(tire, recentPeers),
+      isInAlarm,
+    );
+
+    const changedPeerIds = refreshPeers(tire, wasStale);
+    return refreshTire(tire) ? [tire.sensorId, ...changedPeerIds] : changedPeerIds;
   }
 
-  /** Returns the IDs of the sensors whose advisories changed. */
+  /**
+   * Ends the comparisons with a stale sensor. Its `pressureLoss` and `lowBattery` remain, because
+   * silence disproves neither. Returns the IDs of the sensors whose advisories changed.
+   */
   expireSensor(sensorId: string): string[] {
     const tire = this.tires.get(sensorId);
-    if (!tire) return [];
-    tire.history = null;
-    if (tire.advisories.length === 0) return [];
-    tire.advisories = NO_ADVISORIES;
-    return [sensorId];
+    if (!tire || tire.isStale) return [];
+    tire.isStale = true;
+    const changedPeerIds = refreshPeers(tire, true);
+    return refreshTire(tire) ? [sensorId, ...changedPeerIds] : changedPeerIds;
   }
 
+  /** Returns the most important advisory first, and the same array until its contents change. */
   getAdvisories(sensorId: string): readonly Advisory[] {
     return this.tires.get(sensorId)?.advisories ?? NO_ADVISORIES;
   }
+}
 
-  private listHistories(sensorIds: readonly string[]): TireHistory[] {
-    return sensorIds.flatMap((sensorId) => this.tires.get(sensorId)?.history ?? []);
+/** Excludes the peers that leak, because their pressure drop is not cooling. */
+function getLeakPeers(tire: TrackedTire, recentPeers: TrackedTire[]): PeerHistories {
+  const listSealed = (peers: (TrackedTire | null)[]): TireHistory[] =>
+    listCurrentHistories(peers.filter((peer) => !peer?.leak.advisory));
+  return {
+    axle: listSealed(tire.axlePeers),
+    mate: listSealed([tire.mate])[0] ?? null,
+    recent: listSealed(recentPeers),
+  };
+}
+
+function compareWithUnit(tire: TrackedTire): Advisory | null {
+  if (!tire.history || tire.isStale) return null;
+  const unitPeers = listCurrentHistories(tire.unitPeers);
+  return detectWheelOverTemperature(tire.history, unitPeers, tire.wheelOverTemperature !== null);
+}
+
+function compareWithMate(tire: TrackedTire): Advisory | null {
+  const [history, mateHistory] = listCurrentHistories([tire, tire.mate]);
+  if (!history || !mateHistory) return null;
+  return detectDualMismatch(history, mateHistory, tire.dualMismatch !== null);
+}
+
+/** Returns whether the advisories of `tire` changed. */
+function publishAdvisories(tire: TrackedTire): boolean {
+  const { leak, wheelOverTemperature, dualMismatch, lowBattery } = tire;
+  const advisories = [leak.advisory, wheelOverTemperature, dualMismatch, lowBattery].filter(
+    (advisory) => advisory !== null,
+  );
+  if (JSON.stringify(advisories) === JSON.stringify(tire.advisories)) return false;
+  tire.advisories = advisories;
+  return true;
+}
+
+/** Compares `tire` with its peers, and returns whether its advisories changed. */
+function refreshTire(tire: TrackedTire): boolean {
+  tire.wheelOverTemperature = compareWithUnit(tire);
+  tire.dualMismatch = compareWithMate(tire);
+  return publishAdvisories(tire);
+}
+
+/** A peer's changed value waits for its own reading, so that a packet renders one tile. */
+function applyStartOrEnd(previous: Advisory | null, current: Advisory | null): Advisory | null {
+  return previous && current ? previous : current;
+}
+
+/** Starts and ends the advisories that depend on `tire`, and returns the changed sensor IDs. */
+function refreshPeers({ mate, unitPeers }: TrackedTire, hasStalenessChanged: boolean): string[] {
+  const affectedPeers = hasStalenessChanged ? [...unitPeers] : [];
+  for (const peer of affectedPeers) {
+    peer.wheelOverTemperature = applyStartOrEnd(peer.wheelOverTemperature, compareWithUnit(peer));
   }
+  if (mate) {
+    mate.dualMismatch = applyStartOrEnd(mate.dualMismatch, compareWithMate(mate));
+    affectedPeers.push(mate);
+  }
+  return affectedPeers.filter(publishAdvisories).map((peer) => peer.sensorId);
 }
