@@ -1,0 +1,109 @@
+import { type ReactElement, type ReactNode, useRef } from "react";
+import { RefreshControl, SectionList, StyleSheet, View } from "react-native";
+import { Button } from "@/components/Button";
+import { SectionLabel } from "@/components/SectionLabel";
+import { RADII, SPACING } from "@/constants/spacing";
+import type { Unit, VehicleType } from "@/domain/model";
+import { useTheme } from "@/hooks/useTheme";
+import { buildSections, type PickerSection } from "./pickerSections";
+import { UnitRow } from "./UnitRow";
+import type { NearbyView } from "./useNearbyUnits";
+
+const FLOATING_BUTTON_CLEARANCE = 64;
+
+interface UnitListProps {
+  type: VehicleType;
+  units: readonly Unit[];
+  nearby: NearbyView;
+  selectedIds: readonly string[];
+  isDisabled: boolean;
+  isRefreshing: boolean;
+  emptyState: ReactElement;
+  onSelect: (vehicleId: string) => void;
+  onRefresh: () => void;
+}
+
+export function UnitList(props: UnitListProps): ReactNode {
+  const { type, units, nearby, selectedIds } = props;
+  const { colors } = useTheme();
+  const listRef = useRef<SectionList<Unit, PickerSection>>(null);
+  const unlistedCount = units.filter(
+    ({ vehicle }) => nearby.statuses.has(vehicle.id) && !nearby.listedStatuses.has(vehicle.id),
+  ).length;
+
+  function showNearbyUnits(): void {
+    nearby.unfreezeOrder();
+    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }
+
+  return (
+    <View style={styles.container}>
+      <SectionList<Unit, PickerSection>
+        ref={listRef}
+        testID={`${type} list`}
+        sections={buildSections(units, nearby.listedStatuses)}
+        keyExtractor={({ vehicle }) => vehicle.id}
+        renderSectionHeader={({ section }) =>
+          section.key === "nearby" ? (
+            <SectionLabel label="Near you" icon="access-point" color="brand" style={styles.label} />
+          ) : (
+            <SectionLabel label={`All available ${type}s`} style={styles.label} />
+          )
+        }
+        renderItem={({ item: unit, index, section }) => (
+          <UnitRow
+            unit={unit}
+            nearbyStatus={
+              section.key === "nearby" ? nearby.statuses.get(unit.vehicle.id) : undefined
+            }
+            ordinal={selectedIds.indexOf(unit.vehicle.id) + 1}
+            isFirst={index === 0}
+            isLast={index === section.data.length - 1}
+            isDisabled={props.isDisabled}
+            onSelect={props.onSelect}
+          />
+        )}
+        ListEmptyComponent={props.emptyState}
+        refreshControl={
+          <RefreshControl
+            refreshing={props.isRefreshing}
+            tintColor={colors.brand}
+            colors={[colors.brand]}
+            progressBackgroundColor={colors.surface}
+            onRefresh={props.onRefresh}
+          />
+        }
+        initialNumToRender={12}
+        // A small window bounds the rows that a search keystroke renders in a large fleet.
+        windowSize={3}
+        stickySectionHeadersEnabled={false}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        onTouchStart={nearby.freezeOrder}
+      />
+      {unlistedCount > 0 && (
+        <Button
+          label={`Show ${unlistedCount} new near you`}
+          icon="access-point"
+          variant="outlined"
+          size="compact"
+          onPress={showNearbyUnits}
+          style={[styles.floatingButton, { backgroundColor: colors.brandTint }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  label: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  floatingButton: {
+    position: "absolute",
+    bottom: SPACING.md,
+    alignSelf: "center",
+    borderRadius: RADII.pill,
+  },
+});

@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { useDriverNavigation } from "@/app/navigation/driverRoutes";
+import { SUMMARY_APPEARANCE } from "@/app/screens/driver/status/summaryAppearance";
+import { Badge } from "@/components/Badge";
+import { VEHICLE_ICONS } from "@/components/Icon";
+import { ListRow } from "@/components/ListRow";
+import type { Tone } from "@/constants/colors";
+import { formatUnitRole } from "@/domain/couplings";
+import { describeMissingSensors } from "@/domain/missingSensors";
+import type { Unit } from "@/domain/model";
+import type { TireSummary } from "@/domain/tireSummary";
+import { formatYearAndMake, joinDetails } from "@/domain/vehicleText";
+
+const LEVEL_TONES: Record<TireSummary["level"], Tone> = {
+  ok: "ok",
+  alarm: "alarm",
+  warn: "warn",
+  noSignal: "warn",
+  waiting: "neutral",
+  noSensors: "neutral",
+};
+
+interface CoupledUnitRowProps {
+  unit: Unit;
+  unitIndex: number;
+  /** Null while scanning is blocked. */
+  summary: TireSummary | null;
+}
+
+export function CoupledUnitRow({ unit, unitIndex, summary }: CoupledUnitRowProps): ReactNode {
+  const navigation = useDriverNavigation();
+  const { vehicle } = unit;
+  const warning = describeMissingSensors(unit);
+  const level = summary?.level ?? "noSignal";
+  const countText = summary && `${summary.reportingCount} of ${summary.boundCount}`;
+  const statusText = summary ? `${summary.headline}, ${countText} reporting` : "not monitored";
+  const roleName = formatUnitRole(unitIndex);
+  return (
+    <ListRow
+      accessibilityLabel={[vehicle.unitNumber, roleName, statusText, warning]
+        .filter(Boolean)
+        .join(", ")}
+      icon={VEHICLE_ICONS[vehicle.type]}
+      title={vehicle.unitNumber}
+      subtitle={joinDetails(unitIndex > 0 ? roleName : null, formatYearAndMake(vehicle))}
+      warning={warning}
+      trailing={
+        level !== "noSensors" && (
+          <Badge
+            label={countText ?? "Off"}
+            tone={LEVEL_TONES[level]}
+            icon={level === "ok" ? undefined : SUMMARY_APPEARANCE[level].icon}
+          />
+        )
+      }
+      hasChevron
+      onPress={() =>
+        navigation.navigate("Tabs", { screen: "Monitor", params: { vehicleId: vehicle.id } })
+      }
+    />
+  );
+}
