@@ -1,26 +1,25 @@
-import type { Position, SensorMap, Unit, Vehicle, VehicleSettings } from "@/domain/model";
+import type { Position, Unit, Vehicle, VehicleSettings } from "@/domain/model";
 import { listPositions } from "@/domain/positions";
 import { getUnitNumberKey } from "@/domain/unitNumbers";
 import { describeIdentityConflict, listDifferingSettings } from "./compareSettings";
 import { formatAxlesCell } from "./fleetCells";
 import type { FileVehicle, FleetFile } from "./parseFleetFile";
-import { createSensorMap } from "./readBindings";
 import type { FileBinding } from "./readBindings";
 import { mergeRowErrors } from "./rowErrors";
 import type { RowError } from "./rowErrors";
 
-/** Executed as `createVehicle` with `settings`, then `addBindings` with `newSensors`. */
+/** Executed as `createVehicle` with `settings`, then `addBindings` with `newBindings`. */
 export interface NewVehicle {
   row: number;
   settings: VehicleSettings;
-  newSensors: SensorMap;
+  newBindings: FileBinding[];
 }
 
-/** Executed as `addBindings` with `newSensors`, unless that is empty. */
+/** Executed as `addBindings` with `newBindings`, unless that is empty. */
 export interface ExistingVehicle {
   row: number;
   vehicle: Vehicle;
-  newSensors: SensorMap;
+  newBindings: FileBinding[];
   /** Labels of the settings in which the file differs. The stored values are kept. */
   differingSettings: string[];
 }
@@ -70,7 +69,7 @@ function createSensorIndex(units: readonly Unit[]): SensorIndex {
 function addNewVehicle(plan: ImportPlan, fileVehicle: FileVehicle, sensorIndex: SensorIndex): void {
   const { row, settings, bindings } = fileVehicle;
   const newBindings = selectUnboundSensors(bindings, sensorIndex, plan.errors);
-  plan.newVehicles.push({ row, settings, newSensors: createSensorMap(newBindings) });
+  plan.newVehicles.push({ row, settings, newBindings });
   plan.newSensorCount += newBindings.length;
 }
 
@@ -93,7 +92,7 @@ function addExistingVehicle(
   plan.existingVehicles.push({
     row,
     vehicle: unit.vehicle,
-    newSensors: createSensorMap(newBindings),
+    newBindings,
     differingSettings: listDifferingSettings(settings, unit.vehicle),
   });
   plan.newSensorCount += newBindings.length;

@@ -1,0 +1,111 @@
+import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
+import type { FlatList } from "react-native";
+import { ListControls } from "@/app/screens/admin/shared/ListControls";
+import { RowList } from "@/app/screens/admin/shared/RowList";
+import { useOpenAlarmCounts } from "@/app/screens/admin/shared/useOpenAlarmCounts";
+import { useUserNames } from "@/app/screens/admin/shared/useUserNames";
+import { EmptyState } from "@/components/EmptyState";
+import { SearchField } from "@/components/Form/SearchField";
+import { SegmentedControl } from "@/components/Form/SegmentedControl";
+import { NoticeStrip } from "@/components/NoticeStrip";
+import { formatVehicleAlarmCount } from "@/services/oversight/alarmCounts";
+import { searchUnits, type FleetUnit } from "@/services/fleet/FleetCache";
+import {
+  groupUnitsByType,
+  hasMissingSensors,
+  type TypeFilter,
+} from "@/services/oversight/filterUnits";
+import { MissingSensorsFilter } from "./MissingSensorsFilter";
+import { VehicleRow } from "./VehicleRow";
+
+interface VehicleFilter {
+  query: string;
+  type: TypeFilter;
+  isIncompleteOnly: boolean;
+}
+
+const EMPTY_FILTER: VehicleFilter = { query: "", type: "all", isIncompleteOnly: false };
+
+interface VehicleListProps {
+  units: readonly FleetUnit[];
+  isRefreshing: boolean;
+  onRefresh: () => void;
+}
+
+export function VehicleList({ units, isRefreshing, onRefresh }: VehicleListProps): ReactNode {
+  const userNames = useUserNames();
+  const alarmCounts = useOpenAlarmCounts();
+  const listRef = useRef<FlatList<FleetUnit>>(null);
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const incompleteUnits = useMemo(() => units.filter(hasMissingSensors), [units]);
+  const candidates = filter.isIncompleteOnly ? incompleteUnits : units;
+  const matches = useMemo(
+    () => groupUnitsByType(searchUnits(candidates, filter.query)),
+    [candidates, filter.query],
+  );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
+
+  return (
+    <>
+      {alarmCounts?.total.isExact === false && (
+        <NoticeStrip message="Only the newest alarms have badges. The Alarms tab lists them all." />
+      )}
+      <ListControls>
+        <SearchField
+          placeholder="Search unit number"
+          value={filter.query}
+          onChangeText={(query) => setFilter({ ...filter, query })}
+        />
+        <SegmentedControl<TypeFilter>
+          accessibilityLabel="Vehicle type"
+          options={[
+            { value: "all", label: `All ${matches.all.length}` },
+            { value: "tractor", label: `Tractors ${matches.tractor.length}` },
+            { value: "trailer", label: `Trailers ${matches.trailer.length}` },
+          ]}
+          value={filter.type}
+          onChange={(type) => setFilter({ ...filter, type })}
+        />
+      </ListControls>
+      <RowList
+        ref={listRef}
+        items={matches[filter.type]}
+        keyExtractor={({ vehicle }) => vehicle.id}
+        renderRow={(unit, edges) => (
+          <VehicleRow
+            unit={unit}
+            driverName={unit.vehicle.coupledBy ? userNames.get(unit.vehicle.coupledBy) : undefined}
+            alarmLabel={alarmCounts && formatVehicleAlarmCount(alarmCounts, unit.vehicle.id)}
+            {...edges}
+          />
+        )}
+        isRefreshing={isRefreshing}
+        onRefresh={onRefresh}
+        ListHeaderComponent={
+          filter.query === "" || filter.isIncompleteOnly ? (
+            <MissingSensorsFilter
+              unitCount={incompleteUnits.length}
+              isApplied={filter.isIncompleteOnly}
+              onChange={(isIncompleteOnly) => setFilter({ ...EMPTY_FILTER, isIncompleteOnly })}
+            />
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration="noResults"
+            title="No matching vehicles"
+            message="Check the unit number and the filter."
+            action={{
+              label: "Show all vehicles",
+              variant: "neutral",
+              onPress: () => setFilter(EMPTY_FILTER),
+            }}
+          />
+        }
+      />
+    </>
+  );
+}
