@@ -1,4 +1,4 @@
-import type { UnitSelection } from "@/domain/couplings";
+import { listVehicleIds, type UnitSelection } from "@/domain/couplings";
 import type { Coupling, RotationLog } from "@/domain/model";
 import { listPositions } from "@/domain/positions";
 import { applyRotation } from "@/domain/rotations";
@@ -77,7 +77,8 @@ export class CouplingService {
 
   private async openCoupling({ tractorId, trailerIds }: UnitSelection): Promise<void> {
     const { adapters, scheduler, scope, syncQueue, user } = this.context;
-    const previousCouplingId = this.store.getState().current?.coupling.id ?? null;
+    const previousCoupling = this.store.getState().current?.coupling;
+    const previousCouplingId = previousCoupling?.id ?? null;
     const coupling: Coupling = {
       id: adapters.createId(),
       driverId: user.id,
@@ -94,6 +95,20 @@ export class CouplingService {
       syncQueue.enqueueOperation({ type: "openCoupling", coupling, previousCouplingId });
     }
     this.store.setState({ current: { coupling, status, rejectionReason: null, units } });
+    if (previousCoupling) this.endRemovedUnitAlarms(previousCoupling, coupling);
+  }
+
+  /** The server can hold active alarms that this phone does not know, such as after a reinstall. */
+  private endRemovedUnitAlarms(previousCoupling: Coupling, coupling: Coupling): void {
+    const previousIds = listVehicleIds(previousCoupling);
+    const retainedVehicleIds = listVehicleIds(coupling).filter((id) => previousIds.includes(id));
+    if (retainedVehicleIds.length === previousIds.length) return;
+    this.context.syncQueue.enqueueOperation({
+      type: "endCoupling",
+      coupling: previousCoupling,
+      endedAt: coupling.startedAt,
+      retainedVehicleIds,
+    });
   }
 
   private async requestCoupling(

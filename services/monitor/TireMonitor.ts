@@ -35,6 +35,13 @@ const UNBOUND_FIELDS = {
   advisories: [],
 } as const;
 
+/** Lists the latest synced unit last, so that its binding of a moved sensor takes precedence. */
+function listTiresInSyncOrder(units: readonly Unit[]): Tire[] {
+  return [...units]
+    .sort((first, second) => first.vehicle.syncTimestamp - second.vehicle.syncTimestamp)
+    .flatMap((unit) => listTires(unit, units.indexOf(unit)));
+}
+
 /** Turns the coupled sensors' advertisements into alarms, advisories and tire snapshots. */
 export class TireMonitor {
   private readonly advisories = new AdvisoryTracker();
@@ -94,7 +101,7 @@ export class TireMonitor {
     const previousSensors = this.sensors;
     const now = this.context.scheduler.getTime();
     this.sensors = new Map();
-    for (const tire of units.flatMap(listTires)) {
+    for (const tire of listTiresInSyncOrder(units)) {
       const { sensorId } = tire;
       if (!sensorId) continue;
       const sensor = previousSensors.get(sensorId) ?? {

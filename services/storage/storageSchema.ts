@@ -64,7 +64,13 @@ const syncOperationSchema = z.discriminatedUnion("type", [
     coupling: couplingSchema,
     previousCouplingId: z.string().nullable(),
   }),
-  z.object({ type: z.literal("endCoupling"), coupling: couplingSchema, endedAt: z.string() }),
+  z.object({
+    type: z.literal("endCoupling"),
+    coupling: couplingSchema,
+    endedAt: z.string(),
+    /** The vehicles that the next coupling keeps. Their alarms stay active. */
+    retainedVehicleIds: z.array(z.string()).optional(),
+  }),
 ]);
 export type SyncOperation = z.infer<typeof syncOperationSchema>;
 

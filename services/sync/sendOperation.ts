@@ -24,9 +24,12 @@ export async function sendOperation(
       if (previousCouplingId) await repository.endCoupling(previousCouplingId, coupling.startedAt);
       return repository.saveEndedCoupling({ ...coupling, endedAt: coupling.startedAt });
     }
-    case "endCoupling":
-      await repository.endCoupling(operation.coupling.id, operation.endedAt);
+    case "endCoupling": {
+      const { coupling, endedAt, retainedVehicleIds = [] } = operation;
+      const vehicleIds = listVehicleIds(coupling).filter((id) => !retainedVehicleIds.includes(id));
+      await repository.endCoupling(coupling.id, endedAt);
       // Covers alarms that this phone does not know, such as those from before a reinstall.
-      return repository.endActiveAlarms(listVehicleIds(operation.coupling), operation.endedAt);
+      return repository.endActiveAlarms(vehicleIds, endedAt);
+    }
   }
 }
