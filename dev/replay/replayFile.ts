@@ -99,7 +99,7 @@ function validateUnits(units: readonly Unit[]): void {
       throw new Error(`vehicles[${unitIndex}].type: Expected "${expectedType}"`);
     }
     for (const [position, sensorId] of Object.entries(sensors)) {
-      const field = `vehicles[${unitIndex}].sensors.${position}`;
+      const field = `vehicles[${unitIndex}].sensors["${position}"]`;
       if (!listPositions(vehicle.axles).includes(position)) {
         throw new Error(`${field}: The axles have no such position`);
       }
