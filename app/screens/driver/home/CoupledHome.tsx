@@ -4,6 +4,7 @@ import { useDriverNavigation } from "@/app/navigation/driverRoutes";
 import { ScanBlockedCard } from "@/app/screens/permissions/ScanBlockedCard";
 import { ActionTile } from "@/components/ActionTile";
 import { ListSection } from "@/components/ListSection";
+import { SPACING } from "@/constants/spacing";
 import { formatDateTime } from "@/domain/dateText";
 import { summarizeTires } from "@/domain/tireSummary";
 import { useWallTime } from "@/hooks/useNow";
