@@ -1,0 +1,60 @@
+import { useState, type ReactNode } from "react";
+import { useFormContext } from "react-hook-form";
+import { SegmentedControl } from "@/components/Form/SegmentedControl";
+import { ListRow } from "@/components/ListRow";
+import { Sheet } from "@/components/Sheet";
+import { formatPressureRange } from "@/domain/limits";
+import type { Axle, Limits } from "@/domain/model";
+import { useDisplayUnits } from "@/hooks/usePrefs";
+import { AxleLimitsForm } from "./AxleLimitsForm";
+import { parseLimitsValues } from "./limitsValues";
+import type { VehicleValues } from "./vehicleValues";
+
+interface AxleRowProps {
+  axle: Axle;
+  onChange: (axle: Axle) => void;
+}
+
+export function AxleRow({ axle, onChange }: AxleRowProps): ReactNode {
+  const { getValues } = useFormContext<VehicleValues>();
+  const units = useDisplayUnits();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const title = `Axle ${axle.index}`;
+  const limitsText = axle.limits
+    ? formatPressureRange(axle.limits, units.pressureUnit)
+    : "Default limits";
+
+  function changeLimits(limits: Limits | null): void {
+    onChange({ ...axle, limits });
+    setIsSheetOpen(false);
+  }
+
+  return (
+    <>
+      <ListRow
+        title={title}
+        subtitle={`${limitsText} ›`}
+        accessibilityLabel={`${title}, ${limitsText}`}
+        onPress={() => setIsSheetOpen(true)}
+        control={
+          <SegmentedControl
+            accessibilityLabel={`${title} tires`}
+            options={[
+              { value: false, label: "Single", accessibilityLabel: `${title} single` },
+              { value: true, label: "Dual", accessibilityLabel: `${title} dual` },
+            ]}
+            value={axle.dual}
+            onChange={(dual) => onChange({ ...axle, dual })}
+          />
+        }
+      />
+      <Sheet isOpen={isSheetOpen} title={`${title} limits`} onClose={() => setIsSheetOpen(false)}>
+        <AxleLimitsForm
+          axle={axle}
+          defaultLimits={parseLimitsValues(getValues("limits"), units)}
+          onSubmit={changeLimits}
+        />
+      </Sheet>
+    </>
+  );
+}
