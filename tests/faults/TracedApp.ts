@@ -78,8 +78,8 @@ export class TracedApp extends TestApp {
     if (!driver) return;
     if (this.phone.store.getState().storageFault === "unreadable") this.recordStateLoss();
     driver.monitoring.alarms.events.subscribe(({ transition, alarm: { record, reading } }) => {
-      if (transition !== "cleared") return;
-      this.recordEvent({ type: "clearing", alarmId: record.id, sensorId: reading.sensorId });
+      if (transition !== "cleared" && transition !== "ended") return;
+      this.recordEvent({ type: transition, alarmId: record.id, sensorId: reading.sensorId });
     });
     const recordRefusals = ({ refusals }) => this.recordEvent({ type: "refusals", refusals });
     recordRefusals(driver.refusalLog.store.getState());

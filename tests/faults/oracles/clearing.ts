@@ -15,7 +15,7 @@ function listLastReasons(trace, clearing) {
 }
 
 export function assertClearedByNormalPackets(app) {
-  const clearings = app.listEvents("clearing");
+  const clearings = app.listEvents("cleared");
   for (const clearing of clearings) {
     assert.deepEqual(listLastReasons(app.trace, clearing), [null, null, null]);
   }
