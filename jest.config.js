@@ -60,7 +60,10 @@ module.exports = {
         "{app,components,context,hooks,dev}/**/*.test.tsx",
         "{adapters/device,config}/**/*.test.{ts,tsx}",
       ]),
-      createPhoneProject(`acceptance-${platform}`, platform, ["tests/acceptance/**/*.test.tsx"]),
+      {
+        ...createPhoneProject(`acceptance-${platform}`, platform, ["tests/acceptance/*.test.tsx"]),
+        testEnvironment: "<rootDir>/tests/support/emulator/EmulatorEnvironment.js",
+      },
     ]),
   ],
 };

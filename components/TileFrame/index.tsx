@@ -55,7 +55,10 @@ export function TileFrame({
         testID={testID}
       >
         {({ pressed }) => (
-          <View style={[styles.tile, size, appearanceStyle, pressed && styles.pressed]}>
+          <View
+            testID="tile-surface"
+            style={[styles.tile, size, appearanceStyle, pressed && styles.pressed]}
+          >
             {children}
           </View>
         )}

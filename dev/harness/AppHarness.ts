@@ -11,6 +11,7 @@ import type { AdminServices } from "@/services/createAdminServices";
 import type { DriverServices } from "@/services/createDriverServices";
 import { createServices, type Services } from "@/services/createServices";
 import type { PhonePlatform } from "@/services/ports/adapters";
+import type { Backend } from "@/services/ports/backend";
 
 export const START_TIME = Date.parse("2027-03-01T14:00:00.000Z");
 
@@ -20,6 +21,8 @@ export interface HarnessOptions {
   /** An existing server, for a second phone. */
   server?: FakeServer;
   platform?: PhonePlatform;
+  /** Replaces the fake server, for example with the emulators. */
+  backend?: Backend;
 }
 
 let idCount = 0;
@@ -30,13 +33,15 @@ export class AppHarness {
   readonly phone: FakePhone;
   readonly server: FakeServer;
   readonly connection: FakeConnection;
+  private readonly backend: Backend;
   services: Services;
 
-  constructor({ units = SEED_UNITS, server, platform = "android" }: HarnessOptions = {}) {
+  constructor({ units = SEED_UNITS, server, platform = "android", backend }: HarnessOptions = {}) {
     const users = Object.values(TEST_LOGINS).map((login) => login.user);
     this.phone = new FakePhone(platform, this.clock);
     this.server = server ?? new FakeServer(users, units);
     this.connection = new FakeConnection(this.server, this.phone);
+    this.backend = backend ?? createFakeBackend(this.connection);
     this.services = this.launchApp();
   }
 
@@ -80,7 +85,7 @@ export class AppHarness {
   private launchApp(): Services {
     return createServices({
       ...this.phone.createAdapters(),
-      backend: createFakeBackend(this.connection),
+      backend: this.backend,
       createId: () => `id-${++idCount}`,
     });
   }
