@@ -82,7 +82,7 @@ export class AppHarness {
     await flushPromises();
   }
 
-  private launchApp(): Services {
+  launchApp(): Services {
     return createServices({
       ...this.phone.createAdapters(),
       backend: this.backend,

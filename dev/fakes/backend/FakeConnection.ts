@@ -14,6 +14,8 @@ export type LinkFault = "none" | "unresponsive" | "replyLoss";
 export class FakeConnection {
   /** The Auth session, which survives a restart. */
   signedInUserId: string | null = null;
+  /** The documents that watchers and fleet reads have returned. */
+  readCount = 0;
   writeCount = 0;
   private fault: LinkFault = "none";
   private readonly heldRequests: (() => void)[] = [];
@@ -88,6 +90,7 @@ export class FakeConnection {
       const json = JSON.stringify(value);
       if (json === deliveredJson) return;
       deliveredJson = json;
+      this.readCount += Array.isArray(value) ? value.length : 1;
       observer.onValue(value);
     });
   }

@@ -1,5 +1,5 @@
 import { getAlarmStatus } from "@/domain/alarmStatus";
-import type { Alarm, User } from "@/domain/model";
+import type { Alarm, SensorMap, Unit, User } from "@/domain/model";
 import type { AlarmFilter, FleetRepository } from "@/services/ports/backend";
 import type { FakeConnection } from "./FakeConnection";
 import type { FakeServer } from "./FakeServer";
@@ -19,6 +19,18 @@ function matchesFilter(alarm: Alarm, filter: AlarmFilter): boolean {
 
 export function createFakeFleetRepository(connection: FakeConnection, user: User): FleetRepository {
   const { server } = connection;
+
+  function readSensors(vehicleId: string): SensorMap {
+    const { sensors } = server.getUnit(vehicleId);
+    connection.readCount += Object.keys(sensors).length;
+    return sensors;
+  }
+
+  function readUnit(vehicleId: string): Unit {
+    connection.readCount += 1;
+    return { vehicle: server.getUnit(vehicleId).vehicle, sensors: readSensors(vehicleId) };
+  }
+
   return {
     watchVehicles: (initialCursor, observer) => {
       let cursor = initialCursor;
@@ -30,6 +42,7 @@ export function createFakeFleetRepository(connection: FakeConnection, user: User
         if (hasDelivered && vehicles.length === 0) return;
         hasDelivered = true;
         cursor = Math.max(cursor, ...vehicles.map((vehicle) => vehicle.syncTimestamp));
+        connection.readCount += vehicles.length;
         observer.onValue(vehicles);
       });
     },
@@ -38,9 +51,9 @@ export function createFakeFleetRepository(connection: FakeConnection, user: User
     getSensorMaps: (vehicleIds) =>
       connection.sendRead(
         user.id,
-        () => new Map(vehicleIds.map((id) => [id, server.getUnit(id).sensors])),
+        () => new Map(vehicleIds.map((id) => [id, readSensors(id)])),
       ),
-    getUnit: (vehicleId) => connection.sendRead(user.id, () => server.getUnit(vehicleId)),
+    getUnit: (vehicleId) => connection.sendRead(user.id, () => readUnit(vehicleId)),
     watchAlarms: (filter, limit, observer) =>
       connection.watchQuery(
         () =>
