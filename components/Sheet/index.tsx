@@ -4,7 +4,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { type PropsWithChildren, type ReactNode, useCallback } from "react";
+import { type PropsWithChildren, type ReactNode, useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/IconButton";
@@ -56,6 +56,8 @@ function SheetContent({ title, onClose, isBusy, children }: OpenSheetProps): Rea
 function OpenSheet(props: OpenSheetProps): ReactNode {
   const { onClose, isBusy = false } = props;
   const insets = useSafeAreaInsets();
+  // Fixed at mount: a change of `topInset` makes the library read a shared value during render.
+  const [topInset] = useState(insets.top + SPACING.lg);
   const { modalRef, handleDismiss } = useSheetLifecycle(onClose, isBusy);
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
@@ -80,7 +82,7 @@ function OpenSheet(props: OpenSheetProps): ReactNode {
       enablePanDownToClose={!isBusy}
       keyboardBlurBehavior="restore"
       stackBehavior="push"
-      topInset={insets.top + SPACING.lg}
+      topInset={topInset}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       containerComponent={ModalContainer}
