@@ -1,6 +1,7 @@
 import { getFirestore } from "firebase-admin/firestore";
 import { confirmPasswordReset } from "firebase/auth";
-import { spawnSync } from "node:child_process";
+import { execFile } from "node:child_process";
+import { promisify } from "node:util";
 
 import { EMULATOR_PROJECT_ID } from "@/dev/emulatorConfig";
 import { setUserDisabled } from "@/functions/src/accounts/accounts";
@@ -23,7 +24,7 @@ function runScript(action, options) {
     ([name, value]) => `--${name}=${value}`,
   );
   const args = ["run", "--silent", "accounts", "--", action, ...flags];
-  return spawnSync("npm", args, { encoding: "utf8", env: process.env });
+  return promisify(execFile)("npm", args, { env: process.env });
 }
 
 async function signInThroughPrintedLink(email, stdout) {
@@ -39,14 +40,14 @@ async function readDocument(path) {
 
 describe("npm run accounts", () => {
   it("create-fleet prints the ID of the new fleet", async () => {
-    const { stdout } = runScript("create-fleet", { name: "O'Neil & Sons" });
+    const { stdout } = await runScript("create-fleet", { name: "O'Neil & Sons" });
     const [, fleetId] = /with ID (\S+)/.exec(stdout);
     expect(await readDocument(`fleets/${fleetId}`)).toEqual({ name: "O'Neil & Sons" });
   });
 
   it("create-user prints a link that sets the new user's password", async () => {
     const email = createEmail();
-    const { stdout } = runScript("create-user", {
+    const { stdout } = await runScript("create-user", {
       email,
       name: "Sam Lee",
       role: "admin",
@@ -62,13 +63,13 @@ describe("npm run accounts", () => {
 
   it("reset-password prints a link that replaces the password", async () => {
     const { id, email } = await fleet.addUser("driver");
-    const { stdout } = runScript("reset-password", { email });
+    const { stdout } = await runScript("reset-password", { email });
     expect((await signInThroughPrintedLink(email, stdout)).uid).toBe(id);
   });
 
   it("change-role changes the role", async () => {
     const { id, email } = await fleet.addUser("driver");
-    runScript("change-role", { email, role: "admin" });
+    await runScript("change-role", { email, role: "admin" });
     expect((await readDocument(`users/${id}`)).role).toBe("admin");
   });
 
@@ -78,13 +79,13 @@ describe("npm run accounts", () => {
   ])("%s sets disabled to %s", async (action, expected) => {
     const { id, email } = await fleet.addUser("driver");
     await setUserDisabled(app, id, !expected);
-    runScript(action, { email });
+    await runScript(action, { email });
     expect((await readDocument(`users/${id}`)).disabled).toBe(expected);
   });
 
-  it("exits with status 1 and names an unknown email", () => {
-    expect(runScript("disable", { email: "unknown@example.com" })).toMatchObject({
-      status: 1,
+  it("exits with status 1 and names an unknown email", async () => {
+    await expect(runScript("disable", { email: "unknown@example.com" })).rejects.toMatchObject({
+      code: 1,
       stderr: expect.stringContaining('No account has email "unknown@example.com".'),
     });
   });
