@@ -33,8 +33,10 @@ interface AlarmContentProps {
   units: DisplayUnits;
   /** The wall time, which decides whether a date is shown. */
   now: number;
-  /** Further lines, such as the driver's name. */
+  /** Further lines, such as "Waiting to sync". */
   details?: readonly string[];
+  /** Non-interactive content below the lines. */
+  children?: ReactNode;
 }
 
 interface AlarmRowProps extends AlarmContentProps, Pick<ListCellProps, "isFirst" | "isLast"> {
@@ -49,36 +51,40 @@ function AlarmContent({
   units,
   now,
   details = [],
+  children,
 }: AlarmContentProps): ReactNode {
   const status = getAlarmStatus(alarm);
   return (
     <>
-      <IconTile
-        icon={REASON_ICONS[alarm.reason]}
-        tone={status === "cleared" ? "neutral" : STATUS_TONES[status]}
-      />
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <Text weight="semibold">{ALARM_TITLES[alarm.reason]}</Text>
-          <Text weight="bold" isTabular color={status === "active" ? "alarmText" : "text"}>
-            {formatAlarmValue(alarm, units)}
+      <View style={styles.summary}>
+        <IconTile
+          icon={REASON_ICONS[alarm.reason]}
+          tone={status === "cleared" ? "neutral" : STATUS_TONES[status]}
+        />
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <Text weight="semibold">{ALARM_TITLES[alarm.reason]}</Text>
+            <Text weight="bold" isTabular color={status === "active" ? "alarmText" : "text"}>
+              {formatAlarmValue(alarm, units)}
+            </Text>
+          </View>
+          <Text variant="detail" weight="medium">
+            {joinDetails(unitNumber, formatPosition(alarm.position))}
           </Text>
+          <View style={styles.line}>
+            <Text variant="detail" color="textSecondary">
+              {formatDateTime(alarm.raisedAt, now)}
+            </Text>
+            <Badge label={formatAlarmStatus(alarm)} tone={STATUS_TONES[status]} />
+          </View>
+          {details.map((detail) => (
+            <Text key={detail} variant="detail" color="textSecondary">
+              {detail}
+            </Text>
+          ))}
         </View>
-        <Text variant="detail" weight="medium">
-          {joinDetails(unitNumber, formatPosition(alarm.position))}
-        </Text>
-        <View style={styles.line}>
-          <Text variant="detail" color="textSecondary">
-            {formatDateTime(alarm.raisedAt, now)}
-          </Text>
-          <Badge label={formatAlarmStatus(alarm)} tone={STATUS_TONES[status]} />
-        </View>
-        {details.map((detail) => (
-          <Text key={detail} variant="detail" color="textSecondary">
-            {detail}
-          </Text>
-        ))}
       </View>
+      {children}
     </>
   );
 }
@@ -108,7 +114,8 @@ export function AlarmRow({
 
 const styles = StyleSheet.create({
   cell: { flexDirection: "column", alignItems: "stretch", gap: SPACING.sm },
-  content: { flexDirection: "row", gap: SPACING.md },
+  content: { gap: SPACING.sm },
+  summary: { flexDirection: "row", gap: SPACING.md },
   lines: { flex: 1, gap: 2 },
   line: {
     flexDirection: "row",

@@ -7,7 +7,7 @@ import type { Alarm } from "@/domain/model";
 import { useUnit } from "@/hooks/useFleet";
 import { useDisplayUnits } from "@/hooks/usePrefs";
 import { getUnitNumber } from "@/services/oversight/displayNames";
-import { listAlarmDetails } from "./alarmDetails";
+import { AlarmDetails } from "./AlarmDetails";
 
 interface AdminAlarmRowProps extends RowEdges {
   alarm: Alarm;
@@ -34,7 +34,6 @@ export const AdminAlarmRow = memo(function AdminAlarmRow({
       unitNumber={getUnitNumber(unit)}
       units={displayUnits}
       now={now}
-      details={listAlarmDetails(alarm, userNames, now)}
       action={
         getAlarmStatus(alarm) === "unresolved" && (
           <Button
@@ -48,6 +47,8 @@ export const AdminAlarmRow = memo(function AdminAlarmRow({
       }
       onPress={canOpenVehicle ? () => onOpenVehicle(alarm.vehicleId) : undefined}
       {...edges}
-    />
+    >
+      <AlarmDetails alarm={alarm} userNames={userNames} now={now} />
+    </AlarmRow>
   );
 });
