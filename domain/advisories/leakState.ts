@@ -34,21 +34,22 @@ export function updateLeakState(
   peers: PeerHistories,
   isInAlarm: boolean,
 ): LeakState {
+  const { lastDetectedAt, earliestStart } = state;
   const now = tire.latest.at;
   const warmUp = updateWarmUp(state.warmUp, tire);
   const gain = getTemperatureGain(warmUp);
-  const windows = measurePressureWindows(tire, peers, gain, state.earliestStart);
+  const windows = measurePressureWindows(tire, peers, gain, earliestStart);
   const shouldReset = state.advisory ? windows.some(isRefill) : isInAlarm;
   if (shouldReset) {
     // Starting from the lower value prevents the smoothing lag from appearing as a drop.
-    const earliestStart = tire.latest.kpa < tire.smoothed.kpa ? tire.latest : tire.smoothed;
-    return { ...INITIAL_LEAK_STATE, warmUp, earliestStart };
+    const lowerSample = tire.latest.kpa < tire.smoothed.kpa ? tire.latest : tire.smoothed;
+    return { ...INITIAL_LEAK_STATE, warmUp, earliestStart: lowerSample };
   }
 
   const advisory = detectPressureLoss(tire.latest, windows, getPeerAgeMinutes(peers, now));
-  if (advisory) return { ...state, warmUp, advisory, lastDetectedAt: now };
-  const isStable = now - state.lastDetectedAt >= STABLE_TIMEOUT_MS;
-  return { ...state, warmUp, advisory: isStable ? null : state.advisory };
+  if (advisory) return { advisory, lastDetectedAt: now, earliestStart, warmUp };
+  const isStable = now - lastDetectedAt >= STABLE_TIMEOUT_MS;
+  return { advisory: isStable ? null : state.advisory, lastDetectedAt, earliestStart, warmUp };
 }
 
 function isRefill({ drop, thermalDrop, axleDrop }: PressureWindow): boolean {

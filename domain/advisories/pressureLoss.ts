@@ -4,15 +4,17 @@ import type { PressureWindow } from "./pressureWindows";
 import type { Sample } from "./tireHistory";
 
 // Drops and margins are fractions of absolute pressure: 0.01 is about 1.2 psi in a truck tire.
-const NOISE_MARGIN = 0.014;
-const MARGIN_PER_THERMAL_CHANGE = 0.65;
+const NOISE_MARGIN = 0.0137;
+/** Sensor noise does not shrink with the pressure, so a low-pressure tire needs a floor. */
+const MIN_NOISE_MARGIN_KPA = 10;
+const MARGIN_PER_COOLING_DROP = 0.65;
 /** The fastest that tires cool, which peers that have not reported since cannot show. */
 const MARGIN_PER_PEER_AGE_MINUTE = 0.008;
-const FAST_LEAK_DROP = 0.023;
+const FAST_LEAK_DROP_KPA = 20;
 
 /**
  * Reports a leak if, in any of `windows` (shortest first), the pressure has dropped by a margin
- * more than cooling explains. The margin grows while temperatures change and with
+ * more than cooling explains. The margin grows while the tires cool, and with
  * `peerAgeMinutes`, the age of the newest readings from other tires.
  */
 export function detectPressureLoss(
@@ -20,14 +22,15 @@ export function detectPressureLoss(
   windows: readonly PressureWindow[],
   peerAgeMinutes: number,
 ): Advisory | null {
+  const noiseMargin = Math.max(
+    NOISE_MARGIN,
+    MIN_NOISE_MARGIN_KPA / (reading.kpa + ATMOSPHERIC_KPA),
+  );
   const peerAgeMargin = MARGIN_PER_PEER_AGE_MINUTE * peerAgeMinutes;
-  let thermalMargin = 0;
+  let coolingMargin = 0;
   for (const window of windows) {
-    thermalMargin = Math.max(
-      thermalMargin,
-      MARGIN_PER_THERMAL_CHANGE * Math.abs(window.coolingDrop),
-    );
-    const margin = Math.hypot(NOISE_MARGIN, thermalMargin, peerAgeMargin);
+    coolingMargin = Math.max(coolingMargin, MARGIN_PER_COOLING_DROP * window.coolingDrop);
+    const margin = Math.hypot(noiseMargin, coolingMargin, peerAgeMargin);
     if (window.drop > window.coolingDrop + margin) return createAdvisory(reading, window);
   }
   const [shortestWindow] = windows;
@@ -38,7 +41,8 @@ export function detectPressureLoss(
 
 /** Tests the unsmoothed `reading`, because smoothing would delay a fast leak by one report. */
 function isFastLeak(reading: Sample, { start, coolingDrop }: PressureWindow): boolean {
-  return getPressureDrop(start, reading) > Math.max(FAST_LEAK_DROP, coolingDrop + NOISE_MARGIN);
+  if (start.kpa - reading.kpa < FAST_LEAK_DROP_KPA) return false;
+  return getPressureDrop(start, reading) > coolingDrop + NOISE_MARGIN;
 }
 
 function createAdvisory(reading: Sample, { start, drop, axleDrop }: PressureWindow): Advisory {

@@ -81,7 +81,8 @@ function getLeakPeers(tire: TrackedTire, recentPeers: TrackedTire[]): PeerHistor
   return {
     axle: listSealed(tire.axlePeers),
     mate: listSealed([tire.mate])[0] ?? null,
-    recent: listSealed(recentPeers),
+    // Other wheels cannot show that a hot brake has started to cool.
+    recent: tire.wheelOverTemperature ? [] : listSealed(recentPeers),
   };
 }
 
