@@ -2,9 +2,11 @@ import { useEffect, type ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { PermissionList } from "@/app/screens/permissions/PermissionList";
 import { ScanBlockedCard } from "@/app/screens/permissions/ScanBlockedCard";
+import { Button } from "@/components/Button";
 import { IconTile } from "@/components/IconTile";
 import { SPACING } from "@/constants/spacing";
 import { useScanBlocker } from "@/hooks/useScanBlocker";
+import { useServices } from "@/hooks/useServices";
 import { DiscoveredSensorList, type DiscoveredSensorListProps } from "./DiscoveredSensorList";
 import { InstructionCard } from "./InstructionCard";
 
@@ -12,6 +14,7 @@ const REQUIRED_PERMISSIONS = ["bluetooth", "preciseLocation"] as const;
 
 export function AutoLearnTab(props: DiscoveredSensorListProps): ReactNode {
   const { session, position } = props;
+  const { permissions } = useServices();
   const blocker = useScanBlocker();
   // A failing scan is retried only while it has a subscriber.
   const canScan = blocker === null || blocker === "scanFailing";
@@ -31,9 +34,14 @@ export function AutoLearnTab(props: DiscoveredSensorListProps): ReactNode {
           <InstructionCard
             leading={<IconTile icon="access-point" />}
             title="Let Haulgauge find sensors"
-            message="Auto-learn needs both permissions. Manual and QR scan work without them."
+            message="Auto-learn needs these permissions. Manual and QR scan don't."
           />
           <PermissionList names={REQUIRED_PERMISSIONS} />
+          <Button
+            label="Open system settings"
+            variant="outlined"
+            onPress={() => permissions.openSettings("app")}
+          />
         </>
       ) : (
         <ScanBlockedCard blocker={blocker} />

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { Button } from "@/components/Button";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
 import { SelectionMark } from "@/components/SelectionMark";
@@ -18,21 +19,28 @@ export function KitSensorList({ selectedId, onSelect }: SensorSelection): ReactN
   const sensors = sensorIds.map((sensorId) => ({ sensorId, holder: fleet.findSensor(sensorId) }));
   const unboundSensors = sensors.filter(({ holder }) => !holder);
   const boundSensors = sensors.filter(({ holder }) => holder);
-  const countText = `${unboundSensors.length} of ${sensors.length} left to pick`;
+  const countText = `${unboundSensors.length} of ${sensors.length} unassigned`;
   return (
-    <ListSection label={joinDetails("Scanned kit", countText)}>
-      {[...unboundSensors, ...boundSensors].map(({ sensorId, holder }) => (
-        <ListRow
-          key={sensorId}
-          role="radio"
-          title={sensorId}
-          subtitle={holder && `On ${holder.unit.vehicle.unitNumber} at ${holder.position}`}
-          isDisabled={holder !== undefined}
-          isSelected={sensorId === selectedId}
-          trailing={!holder && <SelectionMark isSelected={sensorId === selectedId} />}
-          onPress={() => onSelect(sensorId)}
-        />
-      ))}
-    </ListSection>
+    <>
+      <ListSection label={joinDetails("Pick from the kit", countText)}>
+        {[...unboundSensors, ...boundSensors].map(({ sensorId, holder }) => (
+          <ListRow
+            key={sensorId}
+            role="radio"
+            title={sensorId}
+            subtitle={holder && `On ${holder.unit.vehicle.unitNumber} at ${holder.position}`}
+            isDisabled={holder !== undefined}
+            isSelected={sensorId === selectedId}
+            trailing={!holder && <SelectionMark isSelected={sensorId === selectedId} />}
+            onPress={() => onSelect(sensorId)}
+          />
+        ))}
+      </ListSection>
+      <Button
+        label="Clear this kit"
+        variant="text"
+        onPress={() => sensorKit.setState({ sensorIds: [] })}
+      />
+    </>
   );
 }

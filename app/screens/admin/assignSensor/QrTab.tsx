@@ -3,6 +3,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { Notice } from "@/components/Notice";
 import { extractSensorIds } from "@/domain/sensorIds";
 import { useAdminServices } from "@/hooks/useServices";
+import { useStoreValue } from "@/hooks/useStoreValue";
 import { ScanDeduplicator } from "@/services/vehicles/ScanDeduplicator";
 import { formatTireName } from "./formatTireName";
 import { KitSensorList } from "./KitSensorList";
@@ -19,6 +20,7 @@ export function QrTab({
 }: PropsWithChildren<SelectionTabProps>): ReactNode {
   const { permissions, scheduler, sensorKit } = useAdminServices();
   const { status, requestPermission } = useCameraPermission();
+  const hasKit = useStoreValue(sensorKit, (kit) => kit.sensorIds.length > 0);
   const [deduplicator] = useState(() => new ScanDeduplicator(scheduler));
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const [isIdMissing, setIsIdMissing] = useState(false);
@@ -63,6 +65,7 @@ export function QrTab({
     <>
       <Viewfinder
         caption={`Scan the sensor for ${formatTireName(position)}`}
+        size={hasKit ? "compact" : "regular"}
         isCameraAllowed={status === "granted"}
         onScan={handleScan}
         onError={() => setHasCameraFailed(true)}

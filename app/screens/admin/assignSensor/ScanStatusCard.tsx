@@ -27,27 +27,33 @@ export function ScanStatusCard({
   const countdown = remainingSeconds > 0 && (
     <CountdownRing remainingSeconds={remainingSeconds} totalSeconds={SCAN_DURATION_SECONDS} />
   );
-  if (risenSensor && !selectedId) {
-    const { sensorId } = risenSensor;
-    return (
-      <InstructionCard leading={countdown} title={sensorId} message="Its pressure just went up.">
-        <Button
-          label="Select"
-          accessibilityLabel={`Select ${sensorId}`}
-          variant="outlined"
-          size="compact"
-          onPress={() => onSelect(sensorId)}
-        />
-      </InstructionCard>
-    );
-  }
+  const riseCard = risenSensor && !selectedId && (
+    <InstructionCard
+      leading={countdown}
+      title={risenSensor.sensorId}
+      message="Its pressure just went up."
+    >
+      <Button
+        label="Select"
+        accessibilityLabel={`Select ${risenSensor.sensorId}`}
+        variant="outlined"
+        size="compact"
+        onPress={() => onSelect(risenSensor.sensorId)}
+      />
+    </InstructionCard>
+  );
+
   if (remainingSeconds === 0) {
     return (
-      <InstructionCard title="Scan finished" message="Not listed? Remount the sensor to wake it.">
-        <Button label="Scan again" variant="outlined" size="compact" onPress={onRestart} />
-      </InstructionCard>
+      <>
+        <InstructionCard title="Scan finished" message="Not listed? Remount the sensor to wake it.">
+          <Button label="Scan again" variant="outlined" size="compact" onPress={onRestart} />
+        </InstructionCard>
+        {riseCard}
+      </>
     );
   }
+  if (riseCard) return riseCard;
   return (
     <InstructionCard
       leading={countdown}

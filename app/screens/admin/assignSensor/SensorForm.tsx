@@ -20,6 +20,7 @@ const TABS = [
   { value: "manual", label: "Manual" },
   { value: "qr", label: "QR scan" },
 ] as const;
+type Tab = (typeof TABS)[number]["value"];
 
 const sensorSchema = object({
   sensorId: string().transform(parseSensorId).required(INVALID_SENSOR_ID_MESSAGE),
@@ -35,7 +36,7 @@ interface SensorFormProps {
 
 /** One sensor ID field, which each of the three tabs fills in its own way. */
 export function SensorForm({ header, position, autoLearn, onSubmit }: SensorFormProps): ReactNode {
-  const [tab, setTab] = useState<(typeof TABS)[number]["value"]>("autoLearn");
+  const [tab, setTab] = useState<Tab>("autoLearn");
   const [failure, setFailure] = useState<{ sensorId: string; message: string } | null>(null);
   const { control, formState, getValues, handleSubmit, reset, setValue, clearErrors } =
     useForm<SensorValues>({ resolver: yupResolver(sensorSchema), defaultValues: { sensorId: "" } });
@@ -49,6 +50,11 @@ export function SensorForm({ header, position, autoLearn, onSubmit }: SensorForm
     },
     [clearErrors, setValue],
   );
+
+  function changeTab(nextTab: Tab): void {
+    clearErrors();
+    setTab(nextTab);
+  }
 
   async function saveValues({ sensorId }: SensorValues): Promise<void> {
     setFailure(null);
@@ -86,7 +92,7 @@ export function SensorForm({ header, position, autoLearn, onSubmit }: SensorForm
       header={
         <>
           {header}
-          <UnderlineTabs options={TABS} value={tab} onChange={setTab} />
+          <UnderlineTabs options={TABS} value={tab} onChange={changeTab} />
         </>
       }
       footer={footer}

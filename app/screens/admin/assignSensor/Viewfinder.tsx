@@ -10,19 +10,25 @@ import { MAX_COMPACT_FONT_SCALE } from "@/constants/typography";
 import { useDependencies } from "@/hooks/useServices";
 import type { QrCameraProps } from "@/services/ports/camera";
 
-const FRAME_TO_WINDOW_HEIGHT_RATIO = 0.32;
+const FRAME_TO_WINDOW_HEIGHT_RATIOS = { regular: 0.38, compact: 0.22 };
 const CORNERS_PATH =
   "M2 26V12Q2 2 12 2h14M74 2h14q10 0 10 10v14M98 74v14q0 10-10 10H74M26 98H12Q2 98 2 88V74";
 
 interface ViewfinderProps extends Omit<QrCameraProps, "isTorchOn"> {
   caption: string;
+  size: keyof typeof FRAME_TO_WINDOW_HEIGHT_RATIOS;
   isCameraAllowed: boolean;
 }
 
 /** The controls overlay a camera image, so they use the dark colors in both themes. */
-export function Viewfinder({ caption, isCameraAllowed, ...handlers }: ViewfinderProps): ReactNode {
+export function Viewfinder({
+  caption,
+  size,
+  isCameraAllowed,
+  ...handlers
+}: ViewfinderProps): ReactNode {
   const { QrCamera } = useDependencies();
-  const height = useWindowDimensions().height * FRAME_TO_WINDOW_HEIGHT_RATIO;
+  const height = useWindowDimensions().height * FRAME_TO_WINDOW_HEIGHT_RATIOS[size];
   const [isTorchOn, setIsTorchOn] = useState(false);
   return (
     <View style={[styles.frame, { height }]}>
@@ -68,7 +74,7 @@ export function Viewfinder({ caption, isCameraAllowed, ...handlers }: Viewfinder
 
 const styles = StyleSheet.create({
   frame: { borderRadius: RADII.card, overflow: "hidden", backgroundColor: DARK_COLORS.divider },
-  target: { flex: 1, margin: SPACING.xl },
+  target: { flex: 1, margin: SPACING.lg },
   caption: { padding: 10, color: DARK_COLORS.text, backgroundColor: DARK_COLORS.surface },
   torch: {
     position: "absolute",

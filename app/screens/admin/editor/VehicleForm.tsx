@@ -1,12 +1,13 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from "react";
 import { FormProvider, useForm, useWatch, type FieldErrors } from "react-hook-form";
-import { View, type ScrollView } from "react-native";
+import { StyleSheet, View, type ScrollView } from "react-native";
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { SectionLabel } from "@/components/SectionLabel";
 import { ERROR_MESSAGES } from "@/constants/errorMessages";
+import { SPACING } from "@/constants/spacing";
 import type { Unit, VehicleSettings } from "@/domain/model";
 import { listReleasedSensors } from "@/domain/vehicleSettings";
 import { useDisplayUnits } from "@/hooks/usePrefs";
@@ -110,7 +111,7 @@ export function VehicleForm({
 
   return (
     <FormProvider {...form}>
-      <Screen header={header} footer={footer} scrollRef={scrollRef}>
+      <Screen header={header} footer={footer} scrollRef={scrollRef} contentStyle={styles.content}>
         {isCoupled && (
           <Notice
             icon="link-variant"
@@ -137,3 +138,7 @@ export function VehicleForm({
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm, paddingTop: SPACING.sm },
+});

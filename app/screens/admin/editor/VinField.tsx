@@ -62,7 +62,7 @@ export function VinField({ onDecodeVin }: VinFieldProps): ReactNode {
         <Notice
           variant="warn"
           title="Could not decode VIN"
-          message="You can type the make, model and year below."
+          message="Type the make, model and year."
         />
       )}
     </>

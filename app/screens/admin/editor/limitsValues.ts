@@ -72,9 +72,19 @@ export function createLimitsSchema(units: DisplayUnits): ObjectSchema<LimitsValu
     source: mixed<Limits>().defined(),
   }).test((values, context) => {
     if (validatePressure(values.low) || validatePressure(values.high)) return true;
-    const message = validateLimitOrder(parseLimitsValues(values, units));
+    const message = validatePressureOrder(values, units);
     return message === null || context.createError({ path: `${context.path}.high`, message });
   });
+}
+
+/** Checks the stored and the displayed values: an edited 120 psi is below an unedited 120 psi. */
+function validatePressureOrder(values: LimitsValues, units: DisplayUnits): string | null {
+  const limits = parseLimitsValues(values, units);
+  const displayedLimits = {
+    lowKpa: parsePressure(values.low, units.pressureUnit) ?? limits.lowKpa,
+    highKpa: parsePressure(values.high, units.pressureUnit) ?? limits.highKpa,
+  };
+  return validateLimitOrder(limits) ?? validateLimitOrder(displayedLimits);
 }
 
 /** Saving must not silently ignore a cold pressure that was typed but not applied. */
