@@ -3,8 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { useAdminNavigation } from "@/app/navigation/adminRoutes";
 import type { RowEdges } from "@/app/screens/admin/shared/RowList";
 import { Badge } from "@/components/Badge";
-import { VEHICLE_ICONS } from "@/components/Icon";
-import { ListRow } from "@/components/ListRow";
+import { Icon, VEHICLE_ICONS } from "@/components/Icon";
+import { IconTile } from "@/components/IconTile";
+import { CELL_PADDING, ListCell } from "@/components/ListCell";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
 import { SPACING } from "@/constants/spacing";
 import type { Unit } from "@/domain/model";
 import { formatTireCount, joinDetails } from "@/domain/vehicleText";
@@ -50,28 +53,40 @@ export const VehicleRow = memo(function VehicleRow({
   const badges = listBadges(status);
   const spokenBadges = badges.map(({ label, spokenLabel }) => spokenLabel ?? label);
   return (
-    <ListRow
-      icon={VEHICLE_ICONS[vehicle.type]}
-      title={vehicle.unitNumber}
-      subtitle={subtitle}
-      accessibilityLabel={[vehicle.unitNumber, vehicle.type, subtitle, ...spokenBadges].join(", ")}
-      trailing={
-        badges.length > 0 && (
-          <View style={styles.badges}>
-            {badges.map(({ tone, icon, label }) => (
-              <Badge key={tone} tone={tone} icon={icon} label={label} />
-            ))}
+    <ListCell isFirst={isFirst} isLast={isLast} style={styles.cell}>
+      <Touchable
+        aria-label={[vehicle.unitNumber, vehicle.type, subtitle, ...spokenBadges].join(", ")}
+        onPress={() => navigation.navigate("TireMap", { vehicleId: vehicle.id })}
+        style={styles.target}
+      >
+        <IconTile icon={VEHICLE_ICONS[vehicle.type]} />
+        <View style={styles.content}>
+          <View style={styles.titles}>
+            <Text weight="semibold">{vehicle.unitNumber}</Text>
+            <Text variant="detail" color="textSecondary">
+              {subtitle}
+            </Text>
           </View>
-        )
-      }
-      hasChevron={badges.length === 0}
-      isFirst={isFirst}
-      isLast={isLast}
-      onPress={() => navigation.navigate("TireMap", { vehicleId: vehicle.id })}
-    />
+          {badges.map(({ tone, icon, label }) => (
+            <Badge key={tone} tone={tone} icon={icon} label={label} />
+          ))}
+        </View>
+        {badges.length === 0 && <Icon name="chevron-right" size={22} color="textSecondary" />}
+      </Touchable>
+    </ListCell>
   );
 });
 
 const styles = StyleSheet.create({
-  badges: { flexShrink: 1, alignItems: "flex-end", gap: SPACING.xs },
+  cell: { paddingHorizontal: 0, paddingVertical: 0 },
+  target: { ...CELL_PADDING, flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  // Unlike ListRow's trailing slot, a badge that does not fit moves below the titles.
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: SPACING.xs,
+  },
+  titles: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -1,0 +1,98 @@
+import { createLargeFleet } from "@/dev/fixtures/createLargeFleet";
+import { formatFleetCsv } from "@/domain/csv/exportFleet";
+import { captureScreen } from "@/tests/support/browser/captureScreen";
+import { chooseFile } from "@/tests/support/browser/chooseFile";
+import { test } from "@/tests/support/browser/fixtures";
+
+const MIXED_FILE = [
+  "Unit number,Type,Axles,Position,Sensor ID,Make,Yard",
+  "T-101,tractor,S-D-D,A1-L,AB12CD,Freightliner,Reno",
+  "T-102,tractor,S-D,,,Peterbilt,Reno",
+  "T-103,tractor,S-D-D,A3-R-O,51D1F5,Volvo,Reno",
+  "T-201,tractor,S-D-D,A1-L,7A0001,Kenworth,Boise",
+  "T-201,,,A1-R,7A0002",
+  "T-201,,,A2-L-O,1.20E+45",
+  "TR-REEFER-NORTH-0042,trailer,D-D,A1-L-O,7A0003,Utility,Boise",
+  "TR-REEFER-NORTH-0042,,,A1-L-I,AB12CD",
+].join("\n");
+const CLEAN_FILE = formatFleetCsv(createLargeFleet(30), { pressureUnit: "psi", tempUnit: "F" });
+
+/** Lets `allowedCount` commits through, and holds the rest until the returned function is called. */
+async function holdCommits(page, allowedCount) {
+  let commitCount = 0;
+  let releaseCommits;
+  const release = new Promise((resolve) => (releaseCommits = resolve));
+  await page.route(/documents:commit/, async (route) => {
+    commitCount += 1;
+    if (commitCount > allowedCount) await release;
+    await route.continue();
+  });
+  return releaseCommits;
+}
+
+test("import preview", async ({ app, page }) => {
+  await app.addUnits();
+  await app.signIn(app.fleet.admin);
+  await app.pressButton("Import and export");
+  await page.getByText("Export your fleet").waitFor();
+  await captureScreen(page, "import");
+
+  await chooseFile(app, "Choose a CSV file", "PK\0\0");
+  await page.getByText("Could not use this file").waitFor();
+  await captureScreen(page, "import-file-refused");
+
+  await chooseFile(app, "Choose another file", MIXED_FILE);
+  await page.getByText("Import preview").waitFor();
+  await captureScreen(page, "import-preview-errors");
+
+  await page.getByRole("radio", { name: "In fleet" }).click();
+  await captureScreen(page, "import-preview-existing");
+
+  await app.fleet.addUnit("T-300", {}, { "A1-L": "7A0002" });
+  await app.pressButton("Add 2 vehicles, 4 sensors");
+  await page.getByText("Some rows were left out").waitFor();
+  await captureScreen(page, "import-result-refused");
+});
+
+test("import progress", async ({ app, page }) => {
+  await app.signIn(app.fleet.admin);
+  await app.pressButton("Import a spreadsheet");
+  await chooseFile(app, "Choose a CSV file", CLEAN_FILE);
+  await page.getByText("Import preview").waitFor();
+  await captureScreen(page, "import-preview-new");
+
+  const releaseCommits = await holdCommits(page, 30);
+  await app.pressButton("Add 30 vehicles, 256 sensors");
+  await page.getByText(/^1\d of 30$/).waitFor();
+  await captureScreen(page, "import-progress");
+
+  await app.pressButton("Back");
+  await captureScreen(page, "import-leave-prompt");
+
+  await app.pressButton("Keep importing");
+  await app.updatePhone({ isOnline: false });
+  releaseCommits();
+  await page.getByText("Import interrupted").waitFor();
+  await captureScreen(page, "import-interrupted");
+
+  await app.pressButton("Continue import");
+  await captureScreen(page, "import-offline");
+
+  await app.updatePhone({ isOnline: true });
+  await app.pressButton("Try again");
+  await page.getByRole("button", { name: /^Add \d+/ }).click();
+  await page.getByText("Import finished").waitFor();
+  await captureScreen(page, "import-finished");
+});
+
+test("import check", async ({ app, page }) => {
+  await app.signIn(app.fleet.admin);
+  await app.pressButton("Import a spreadsheet");
+  await page.evaluate(() => {
+    const { fleetRepository } = globalThis.simulator.services.store.getState().userServices;
+    fleetRepository.watchVehicles = () => () => undefined;
+  });
+  await chooseFile(app, "Choose a CSV file", CLEAN_FILE);
+  await page.getByText("Checking your file").waitFor();
+  await captureScreen(page, "import-checking");
+});
