@@ -1,4 +1,5 @@
-import { getDocsFromServer } from "firebase/firestore";
+import type { Query } from "firebase/firestore";
+import { getCountFromServer, getDocsFromServer } from "firebase/firestore";
 
 import type { SensorMap } from "@/domain/model";
 import { alarmSchema } from "@/domain/model";
@@ -9,7 +10,7 @@ import { runRequest } from "./errors";
 import { watchDocument, watchQuery, watchQueryChanges } from "./listeners";
 import { buildAlarmsQuery, buildBindingsQuery, buildChangedVehiclesQuery } from "./queries";
 import type { FleetContext } from "./references";
-import { getReference } from "./references";
+import { getCollection, getReference } from "./references";
 import { splitIntoChunks } from "./splitIntoChunks";
 import { runFleetTransaction } from "./transactions";
 import { readUnit } from "./unitReads";
@@ -44,9 +45,7 @@ async function getSensorMaps(
   vehicleIds: readonly string[],
 ): Promise<Map<string, SensorMap>> {
   const sensorMaps = new Map<string, SensorMap>(vehicleIds.map((vehicleId) => [vehicleId, {}]));
-  const queries = splitIntoChunks([...sensorMaps.keys()], MAX_VEHICLES_PER_QUERY).map((chunk) =>
-    buildBindingsQuery(context, chunk),
-  );
+  const queries = await planBindingQueries(context, [...sensorMaps.keys()]);
   for (const concurrentQueries of splitIntoChunks(queries, MAX_CONCURRENT_QUERIES)) {
     const results = await Promise.all(concurrentQueries.map((query) => getDocsFromServer(query)));
     const snapshots = results.flatMap((result) => result.docs);
@@ -56,4 +55,14 @@ async function getSensorMaps(
     }
   }
   return sensorMaps;
+}
+
+/** A phone's first download names every vehicle, so one unfiltered query replaces dozens. */
+async function planBindingQueries(context: FleetContext, vehicleIds: string[]): Promise<Query[]> {
+  const chunks = splitIntoChunks(vehicleIds, MAX_VEHICLES_PER_QUERY);
+  if (chunks.length > 1) {
+    const { count } = (await getCountFromServer(getCollection(context, "vehicles"))).data();
+    if (count === vehicleIds.length) return [getCollection(context, "bindings")];
+  }
+  return chunks.map((chunk) => buildBindingsQuery(context, chunk));
 }

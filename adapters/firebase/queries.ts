@@ -16,7 +16,7 @@ import type { FleetContext } from "./references";
 import { getCollection } from "./references";
 import { convertToTimestamp } from "./timestamps";
 
-// Every query is built here, so that one test can check them against firestore.indexes.json.
+// Every filtered or sorted query is built here, so that one test can check their indexes.
 
 export function buildChangedVehiclesQuery(context: FleetContext, cursor: number): Query {
   const vehicles = getCollection(context, "vehicles");

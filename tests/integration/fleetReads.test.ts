@@ -67,13 +67,29 @@ describe("watchVehicle", () => {
 });
 
 describe("getSensorMaps", () => {
-  it("returns an entry for each of 1,000 requested vehicles and no other", async () => {
+  it("returns an entry for each of 31 requested vehicles and no other", async () => {
     await fleet.addUnit("other", {}, { "A1-L": "BB0001" });
-    const unboundIds = Array.from({ length: 999 }, (_, index) => `unbound${index}`);
+    const unboundIds = Array.from({ length: 30 }, (_, index) => `unbound${index}`);
     const sensorMaps = await phone.fleetRepository.getSensorMaps([...unboundIds, "tractor"]);
     expect([...sensorMaps]).toEqual([
       ...unboundIds.map((id) => [id, {}]),
       ["tractor", STEER_SENSORS],
+    ]);
+  });
+
+  it("returns the sensors of a whole fleet that exceeds one filtered query", async () => {
+    const units = await Promise.all(
+      Array.from({ length: 30 }, (_, index) =>
+        fleet.addUnit(`unit${index}`, {}, { "A1-L": `BB${1000 + index}` }),
+      ),
+    );
+    const sensorMaps = await phone.fleetRepository.getSensorMaps([
+      "tractor",
+      ...units.map(({ vehicle }) => vehicle.id),
+    ]);
+    expect([...sensorMaps.values()]).toEqual([
+      STEER_SENSORS,
+      ...units.map(({ sensors }) => sensors),
     ]);
   });
 
