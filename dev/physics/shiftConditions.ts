@@ -43,12 +43,15 @@ export function drawShiftPlan(random: SeededRandom): ShiftPlan {
   };
 }
 
+function includesTime(span: TimeSpan, elapsedMs: number): boolean {
+  return elapsedMs >= span.startMs && elapsedMs < span.endMs;
+}
+
 export function getDrivingConditions(plan: ShiftPlan, elapsedMs: number): DrivingConditions {
-  const isActive = (span: TimeSpan): boolean => elapsedMs >= span.startMs && elapsedMs < span.endMs;
   return {
     ambientC: plan.startAmbientC + plan.ambientDriftC * Math.min(1, elapsedMs / SHIFT_DURATION_MS),
-    isMoving: !plan.stops.some(isActive),
-    rainCoolingFraction: isActive(plan.rain) ? plan.rain.coolingFraction : 0,
-    sunHeatC: isActive(plan.sun) ? plan.sun.heatC : NO_SUN,
+    isMoving: !plan.stops.some((stop) => includesTime(stop, elapsedMs)),
+    rainCoolingFraction: includesTime(plan.rain, elapsedMs) ? plan.rain.coolingFraction : 0,
+    sunHeatC: includesTime(plan.sun, elapsedMs) ? plan.sun.heatC : NO_SUN,
   };
 }

@@ -8,13 +8,14 @@ const NOISE_MARGIN = 0.0137;
 /** Sensor noise does not shrink with the pressure, so a low-pressure tire needs a floor. */
 const MIN_NOISE_MARGIN_KPA = 10;
 const MARGIN_PER_COOLING_DROP = 0.65;
+const MARGIN_PER_WARM_UP_RISE = 0.3;
 /** The fastest that tires cool, which peers that have not reported since cannot show. */
 const MARGIN_PER_PEER_AGE_MINUTE = 0.008;
 const FAST_LEAK_DROP_KPA = 20;
 
 /**
  * Reports a leak if, in any of `windows` (shortest first), the pressure has dropped by a margin
- * more than cooling explains. The margin grows while the tires cool, and with
+ * more than cooling explains. The margin grows while temperatures change, and with
  * `peerAgeMinutes`, the age of the newest readings from other tires.
  */
 export function detectPressureLoss(
@@ -27,10 +28,14 @@ export function detectPressureLoss(
     MIN_NOISE_MARGIN_KPA / (reading.kpa + ATMOSPHERIC_KPA),
   );
   const peerAgeMargin = MARGIN_PER_PEER_AGE_MINUTE * peerAgeMinutes;
-  let coolingMargin = 0;
+  let thermalMargin = 0;
   for (const window of windows) {
-    coolingMargin = Math.max(coolingMargin, MARGIN_PER_COOLING_DROP * window.coolingDrop);
-    const margin = Math.hypot(noiseMargin, coolingMargin, peerAgeMargin);
+    thermalMargin = Math.max(
+      thermalMargin,
+      MARGIN_PER_COOLING_DROP * window.coolingDrop,
+      MARGIN_PER_WARM_UP_RISE * -window.coolingDrop,
+    );
+    const margin = Math.hypot(noiseMargin, thermalMargin, peerAgeMargin);
     if (window.drop > window.coolingDrop + margin) return createAdvisory(reading, window);
   }
   const [shortestWindow] = windows;

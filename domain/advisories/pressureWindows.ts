@@ -27,6 +27,12 @@ export interface PressureWindow {
   coolingDrop: number;
 }
 
+/** Without `peers`, assumes a constant pressure. */
+function listDrops(peers: readonly TireHistory[], startAt: number): number[] {
+  if (peers.length === 0) return [0];
+  return peers.map((peer) => getPressureDrop(getSampleAt(peer, startAt), peer.smoothed));
+}
+
 function getWindowStart(
   tire: TireHistory,
   durationMs: number,
@@ -48,14 +54,10 @@ export function measurePressureWindows(
   const singlePeers = peers.mate ? [peers.mate, ...peers.recent] : peers.recent;
   return WINDOW_DURATIONS_MS.map((durationMs) => {
     const start = getWindowStart(tire, durationMs, earliestStart);
-    const listDrops = (histories: readonly TireHistory[]): number[] =>
-      histories.length === 0
-        ? [0]
-        : histories.map((peer) => getPressureDrop(getSampleAt(peer, start.at), peer.smoothed));
     const thermalDrop = temperatureGain * getTemperatureDrop(start, tire.smoothed);
-    const axleDrop = computeMedian(listDrops(peers.axle));
+    const axleDrop = computeMedian(listDrops(peers.axle, start.at));
     const maxPeerDrop = Math.max(0, thermalDrop) + MAX_PEER_EXCESS_DROP;
-    const peerDrop = Math.min(maxPeerDrop, Math.max(...listDrops(singlePeers)));
+    const peerDrop = Math.min(maxPeerDrop, Math.max(...listDrops(singlePeers, start.at)));
     const coolingDrop = Math.max(thermalDrop, axleDrop, peerDrop);
     return {
       start,

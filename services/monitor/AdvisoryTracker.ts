@@ -75,14 +75,16 @@ export class AdvisoryTracker {
 }
 
 /** Excludes the peers that leak, because their pressure drop is not cooling. */
+function listSealedHistories(peers: (TrackedTire | null)[]): TireHistory[] {
+  return listCurrentHistories(peers.filter((peer) => !peer?.leak.advisory));
+}
+
 function getLeakPeers(tire: TrackedTire, recentPeers: TrackedTire[]): PeerHistories {
-  const listSealed = (peers: (TrackedTire | null)[]): TireHistory[] =>
-    listCurrentHistories(peers.filter((peer) => !peer?.leak.advisory));
   return {
-    axle: listSealed(tire.axlePeers),
-    mate: listSealed([tire.mate])[0] ?? null,
+    axle: listSealedHistories(tire.axlePeers),
+    mate: listSealedHistories([tire.mate])[0] ?? null,
     // Other wheels cannot show that a hot brake has started to cool.
-    recent: tire.wheelOverTemperature ? [] : listSealed(recentPeers),
+    recent: tire.wheelOverTemperature ? [] : listSealedHistories(recentPeers),
   };
 }
 
