@@ -3,7 +3,7 @@ import { shallow } from "zustand/vanilla/shallow";
 import type { Advertisement } from "@/domain/advertisement";
 import { decodeAdvertisement } from "@/domain/decoders/decodeAdvertisement";
 import { getLimits } from "@/domain/limits";
-import type { Reading, Unit } from "@/domain/model";
+import type { Limits, Reading, Unit } from "@/domain/model";
 import { evaluateTireState } from "@/domain/tireState";
 import type { UserContext } from "@/services/createCoreServices";
 import type { FleetServices } from "@/services/fleet/createFleetServices";
@@ -26,10 +26,16 @@ export interface NearbyStatus {
 /** The units that have a sensor in range, by vehicle ID. */
 export type NearbyStatuses = ReadonlyMap<string, NearbyStatus>;
 
+function hasSameStatus(previous: Reading | null, current: Reading, limits: Limits): boolean {
+  const before = evaluateTireState(previous, limits, current.at);
+  const after = evaluateTireState(current, limits, current.at);
+  return before.state === after.state && before.reason === after.reason;
+}
+
 /**
  * Finds the fleet's units whose sensors are in range. A parked sensor can be silent for minutes, so
  * it counts until its reading is stale. The cost of an advertisement is independent of the number
- * of sensors in range: only the units that reported are summarized, once per `PUBLISH_DELAY_MS`.
+ * of sensors in range: only the units that changed are summarized, once per `PUBLISH_DELAY_MS`.
  */
 class NearbyUnits {
   readonly store = createStore<{ statuses: NearbyStatuses }>(() => ({ statuses: new Map() }));
@@ -77,8 +83,14 @@ class NearbyUnits {
     const location = packet && fleet.findSensor(packet.sensorId);
     if (!location) return;
     const reading = { ...packet, rssi: advertisement.rssi, at: scheduler.getTime() };
+    const previousReading = this.readingsBySensorId.get(packet.sensorId) ?? null;
     this.readingsBySensorId.set(packet.sensorId, reading);
-    this.changedVehicleIds.add(location.unit.vehicle.id);
+
+    const { vehicle } = location.unit;
+    const limits = getLimits(vehicle, location.position);
+    const isListed = this.store.getState().statuses.has(vehicle.id);
+    if (isListed && hasSameStatus(previousReading, reading, limits)) return;
+    this.changedVehicleIds.add(vehicle.id);
     if (!this.publishTimer.isPending()) this.publishTimer.start(PUBLISH_DELAY_MS);
   }
 

@@ -1,11 +1,7 @@
 import { getSeedUnit } from "@/dev/seed/units";
+import { assignToOtherDriver } from "@/tests/support/browser/assignToOtherDriver";
 import { captureScreen } from "@/tests/support/browser/captureScreen";
 import { test } from "@/tests/support/browser/fixtures";
-
-function holdUnit(app, unitNumber) {
-  const { vehicle, sensors } = getSeedUnit(unitNumber);
-  return app.addUnits([{ vehicle: { ...vehicle, coupledBy: app.fleet.otherDriver.id }, sensors }]);
-}
 
 test("picker", async ({ app, page }) => {
   await app.addUnits();
@@ -19,11 +15,11 @@ test("picker", async ({ app, page }) => {
   await page.getByRole("checkbox", { name: "TR-5307" }).click();
   await captureScreen(page, "pick-trailers");
 
-  await holdUnit(app, "TR-5307");
+  await assignToOtherDriver(app.fleet, "tr-5307");
   await page.getByText("Another driver has TR-5307.").waitFor();
   await captureScreen(page, "pick-trailers-race");
 
-  await holdUnit(app, "T-101");
+  await assignToOtherDriver(app.fleet, "t-101");
   await page.getByText("Another driver has T-101.").waitFor();
   await captureScreen(page, "pick-trailers-tractor-race");
 
@@ -48,6 +44,15 @@ test("picker without units", async ({ app, page }) => {
   await app.pressButton("Couple a vehicle");
   await page.getByText("No tractors yet").waitFor();
   await captureScreen(page, "pick-tractor-empty");
+
+  await page.evaluate(() => {
+    const { fleetSync } = globalThis.simulator.services.store.getState().userServices;
+    fleetSync.changeQuery.store.setState({ value: undefined });
+  });
+  await captureScreen(page, "pick-tractor-loading");
+
+  await app.updatePhone({ isOnline: false });
+  await captureScreen(page, "pick-tractor-load-error");
 });
 
 test("picker with a frozen order", async ({ app, page }) => {

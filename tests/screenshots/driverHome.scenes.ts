@@ -1,4 +1,5 @@
 import { getSeedUnit } from "@/dev/seed/units";
+import { assignToOtherDriver } from "@/tests/support/browser/assignToOtherDriver";
 import { captureScreen } from "@/tests/support/browser/captureScreen";
 import { test } from "@/tests/support/browser/fixtures";
 
@@ -29,8 +30,7 @@ test("driver home", async ({ app, page }) => {
   );
   await captureScreen(page, "driver-home-last-used");
 
-  const { vehicle, sensors } = getSeedUnit("TR-5307");
-  await app.addUnits([{ vehicle: { ...vehicle, coupledBy: app.fleet.otherDriver.id }, sensors }]);
+  await assignToOtherDriver(app.fleet, "tr-5307");
   await page.getByText("Another driver has TR-5307.").waitFor();
   await captureScreen(page, "driver-home-last-used-held");
 

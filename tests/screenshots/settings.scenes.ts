@@ -46,6 +46,7 @@ test("driver settings", async ({ app, page }) => {
   await captureScreen(page, "settings-dongle-found");
 
   await app.pressButton("Pair Dongle 4F2A");
+  await page.getByText("Sign out").scrollIntoViewIfNeeded();
   await captureScreen(page, "settings-dongle-connected");
 
   await app.updatePhone({ isOnline: false, isDongleInRange: false });

@@ -14,7 +14,7 @@ const ROW_CONTENT: Record<PermissionName, { icon: IconName; title: string; subti
   preciseLocation: {
     icon: "crosshairs-gps",
     title: "Precise location",
-    subtitle: "Needed to find sensors",
+    subtitle: "Finds the sensors",
   },
   notifications: { icon: "bell-outline", title: "Notifications", subtitle: "Shows tire alarms" },
   backgroundLocation: {

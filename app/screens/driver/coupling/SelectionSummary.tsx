@@ -55,13 +55,14 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     marginVertical: -SPACING.sm,
   },
-  // The vertical padding keeps the hitSlop of a badge inside its parent.
+  // The padding and row gap keep a badge's hitSlop inside its parent and off the other badges.
   units: {
     flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    gap: SPACING.xs,
+    columnGap: SPACING.xs,
+    rowGap: SPACING.md,
     paddingVertical: SPACING.md,
   },
 });

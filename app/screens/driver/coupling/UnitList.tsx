@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from "react";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { RefreshControl, SectionList, StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { SectionLabel } from "@/components/SectionLabel";
@@ -14,6 +14,8 @@ const FLOATING_BUTTON_CLEARANCE = 64;
 interface UnitListProps {
   type: VehicleType;
   units: readonly Unit[];
+  /** A change scrolls the list to its first row. */
+  query: string;
   nearby: NearbyView;
   selectedIds: readonly string[];
   isDisabled: boolean;
@@ -23,17 +25,23 @@ interface UnitListProps {
   onRefresh: () => void;
 }
 
+function scrollToTop(list: SectionList<Unit, PickerSection> | null): void {
+  list?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+}
+
 export function UnitList(props: UnitListProps): ReactNode {
-  const { type, units, nearby, selectedIds } = props;
+  const { type, units, query, nearby, selectedIds } = props;
   const { colors } = useTheme();
   const listRef = useRef<SectionList<Unit, PickerSection>>(null);
   const unlistedCount = units.filter(
     ({ vehicle }) => nearby.statuses.has(vehicle.id) && !nearby.listedStatuses.has(vehicle.id),
   ).length;
 
+  useEffect(() => scrollToTop(listRef.current), [query]);
+
   function showNearbyUnits(): void {
     nearby.unfreezeOrder();
-    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+    scrollToTop(listRef.current);
   }
 
   return (

@@ -91,6 +91,7 @@ export function UnitPicker({
       <UnitList
         type={type}
         units={matchingUnits.filter(({ vehicle }) => !isHeldByOtherDriver(vehicle, user.id))}
+        query={query}
         nearby={nearby}
         selectedIds={selectedIds}
         isDisabled={isDisabled}

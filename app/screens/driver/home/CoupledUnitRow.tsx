@@ -20,6 +20,12 @@ const LEVEL_TONES: Record<TireSummary["level"], Tone> = {
   noSensors: "neutral",
 };
 
+/** These replace the count, which in red or amber would read as the number of faulty tires. */
+const LEVEL_LABELS: Partial<Record<TireSummary["level"], string>> = {
+  alarm: "Alarm",
+  warn: "Check",
+};
+
 interface CoupledUnitRowProps {
   unit: Unit;
   unitIndex: number;
@@ -47,7 +53,7 @@ export function CoupledUnitRow({ unit, unitIndex, summary }: CoupledUnitRowProps
       trailing={
         level !== "noSensors" && (
           <Badge
-            label={countText ?? "Off"}
+            label={LEVEL_LABELS[level] ?? countText ?? "Off"}
             tone={LEVEL_TONES[level]}
             icon={level === "ok" ? undefined : SUMMARY_APPEARANCE[level].icon}
           />

@@ -5,10 +5,10 @@ import { Button } from "@/components/Button";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
 import { NoticeStrip } from "@/components/NoticeStrip";
-import { listVehicleIds } from "@/domain/couplings";
 import { formatDay } from "@/domain/dateText";
 import type { Coupling } from "@/domain/model";
 import { listUnavailableUnits } from "@/domain/unitAvailability";
+import { joinDetails } from "@/domain/vehicleText";
 import { useWallTime } from "@/hooks/useNow";
 import { useDriverServices } from "@/hooks/useServices";
 import { useStoreValue } from "@/hooks/useStoreValue";
@@ -19,24 +19,23 @@ export function LastUsedSection({ lastUsed }: { lastUsed: Coupling }): ReactNode
   const unitsById = useStoreValue(fleet.store, (state) => state.unitsById);
   const now = useWallTime();
   const { coupleUnits, isBusy, errorMessage } = useCoupleUnits();
-  const { tractorId } = lastUsed;
+  const { tractorId, trailerIds, startedAt, endedAt } = lastUsed;
+  const tractor = unitsById.get(tractorId);
   // The fleet cache loads after the coupling.
-  if (!unitsById.has(tractorId)) return null;
+  if (!tractor) return null;
 
-  const unitNumbers = listVehicleIds(lastUsed).flatMap(
-    (id) => unitsById.get(id)?.vehicle.unitNumber ?? [],
-  );
+  const trailerNumbers = trailerIds.flatMap((id) => unitsById.get(id)?.vehicle.unitNumber ?? []);
   const [unavailableUnit] = listUnavailableUnits(lastUsed, unitsById, user.id);
   const pickTrailersAction = {
     label: "Pick trailers",
     onPress: () => navigation.navigate("PickTrailers", { tractorId }),
   };
   return (
-    <ListSection label="Last used">
+    <ListSection label={joinDetails("Last used", formatDay(endedAt ?? startedAt, now))}>
       <ListRow
         icon="history"
-        title={unitNumbers.join(" + ")}
-        subtitle={formatDay(lastUsed.endedAt ?? lastUsed.startedAt, now)}
+        title={tractor.vehicle.unitNumber}
+        subtitle={trailerNumbers.map((unitNumber) => `+ ${unitNumber}`).join("\n") || "No trailer"}
         control={
           <Button
             label="Couple again"
