@@ -71,6 +71,14 @@ test("removes stale units as soon as discovery restarts", async () => {
   expect(getStatus()).toBeUndefined();
 });
 
+test("starts from the readings of the coupled units", async () => {
+  stopDiscovery();
+  await app.coupleUnits(TRACTOR_ID);
+  app.emitUnitPackets(TRACTOR_ID);
+  nearbyUnits.startDiscovery();
+  expect(getStatus().inRangeCount).toBe(10);
+});
+
 test("keeps the identity of an unchanged status", async () => {
   await emitTractorPacket();
   const status = getStatus();

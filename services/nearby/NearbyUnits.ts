@@ -5,15 +5,12 @@ import { decodeAdvertisement } from "@/domain/decoders/decodeAdvertisement";
 import { getLimits } from "@/domain/limits";
 import type { Limits, Reading, Unit } from "@/domain/model";
 import { evaluateTireState } from "@/domain/tireState";
-import type { UserContext } from "@/services/createCoreServices";
-import type { FleetServices } from "@/services/fleet/createFleetServices";
+import type { DriverServices } from "@/services/createDriverServices";
 import type { Unsubscribe } from "@/services/ports/subscription";
 import type { Timer } from "@/services/runtime/Scheduler";
 
 const PUBLISH_DELAY_MS = 500;
 const EXPIRY_CHECK_INTERVAL_MS = 30_000;
-
-type NearbyContext = UserContext & FleetServices;
 
 export interface NearbyStatus {
   inRangeCount: number;
@@ -46,7 +43,7 @@ class NearbyUnits {
   private consumerCount = 0;
   private stopScan: Unsubscribe | null = null;
 
-  constructor(private readonly context: NearbyContext) {
+  constructor(private readonly context: DriverServices) {
     const { device, scope } = context;
     this.publishTimer = scope.createTimer(() => this.publishChanges());
     this.expiryTimer = scope.createTimer(() => this.expireReadings());
@@ -65,7 +62,7 @@ class NearbyUnits {
   }
 
   private updateScan(): void {
-    const { device, scan, scope } = this.context;
+    const { device, monitoring, scan, scope } = this.context;
     const isRequired = this.consumerCount > 0 && scope.isActive() && device.getState().isForeground;
     if (!isRequired) {
       this.stopScan?.();
@@ -73,18 +70,23 @@ class NearbyUnits {
       this.expiryTimer.cancel();
     } else if (!this.stopScan) {
       this.stopScan = scan.watchAdvertisements((value) => this.recordAdvertisement(value));
+      for (const reading of monitoring.monitor.listLatestReadings()) this.recordReading(reading);
       this.expireReadings();
     }
   }
 
   private recordAdvertisement(advertisement: Advertisement): void {
-    const { adapters, fleet, scheduler } = this.context;
+    const { adapters, scheduler } = this.context;
     const packet = decodeAdvertisement(advertisement, adapters.bluetoothConfig);
-    const location = packet && fleet.findSensor(packet.sensorId);
+    if (!packet) return;
+    this.recordReading({ ...packet, rssi: advertisement.rssi, at: scheduler.getTime() });
+  }
+
+  private recordReading(reading: Reading): void {
+    const location = this.context.fleet.findSensor(reading.sensorId);
     if (!location) return;
-    const reading = { ...packet, rssi: advertisement.rssi, at: scheduler.getTime() };
-    const previousReading = this.readingsBySensorId.get(packet.sensorId) ?? null;
-    this.readingsBySensorId.set(packet.sensorId, reading);
+    const previousReading = this.readingsBySensorId.get(reading.sensorId) ?? null;
+    this.readingsBySensorId.set(reading.sensorId, reading);
 
     const { vehicle } = location.unit;
     const limits = getLimits(vehicle, location.position);
@@ -129,10 +131,10 @@ class NearbyUnits {
   }
 }
 
-const instances = new WeakMap<NearbyContext, NearbyUnits>();
+const instances = new WeakMap<DriverServices, NearbyUnits>();
 
 /** Returns the session's single instance, so that readings carry over between picker steps. */
-export function getNearbyUnits(context: NearbyContext): NearbyUnits {
+export function getNearbyUnits(context: DriverServices): NearbyUnits {
   const instance = instances.get(context) ?? new NearbyUnits(context);
   instances.set(context, instance);
   return instance;

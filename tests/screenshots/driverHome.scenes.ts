@@ -1,3 +1,4 @@
+import { expect } from "@playwright/test";
 import { getSeedUnit } from "@/dev/seed/units";
 import { assignToOtherDriver } from "@/tests/support/browser/assignToOtherDriver";
 import { captureScreen } from "@/tests/support/browser/captureScreen";
@@ -21,6 +22,13 @@ test("driver home", async ({ app, page }) => {
 
   await app.updatePhone({ isBluetoothOn: true });
   await app.overrideSensor("AB12CD", { kpa: 590 });
+  await page.getByText("1 alarm", { exact: true }).waitFor();
+  await captureScreen(page, "driver-home-alarm");
+
+  await app.pressButton("Change trailers");
+  await captureScreen(page, "change-trailers");
+
+  await app.pressButton("Back");
   await app.pressButton("Uncouple");
   await page.getByText("1 alarm is still open on T-101").waitFor();
   await captureScreen(page, "driver-home-uncouple");
@@ -30,6 +38,7 @@ test("driver home", async ({ app, page }) => {
   );
   await captureScreen(page, "driver-home-last-used");
 
+  await expect.poll(() => app.fleet.readCollection("openCouplings")).toEqual({});
   await assignToOtherDriver(app.fleet, "tr-5307");
   await page.getByText("Another driver has TR-5307.").waitFor();
   await captureScreen(page, "driver-home-last-used-held");
