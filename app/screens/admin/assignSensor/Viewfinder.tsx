@@ -74,7 +74,7 @@ export function Viewfinder({
 
 const styles = StyleSheet.create({
   frame: { borderRadius: RADII.card, overflow: "hidden", backgroundColor: DARK_COLORS.divider },
-  target: { flex: 1, margin: SPACING.lg },
+  target: { flex: 1, marginVertical: SPACING.lg, marginHorizontal: MIN_TOUCH_SIZE + SPACING.xxl },
   caption: { padding: 10, color: DARK_COLORS.text, backgroundColor: DARK_COLORS.surface },
   torch: {
     position: "absolute",

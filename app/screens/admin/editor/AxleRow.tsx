@@ -2,11 +2,10 @@ import { useState, type ReactNode } from "react";
 import { useFormContext } from "react-hook-form";
 import { SegmentedControl } from "@/components/Form/SegmentedControl";
 import { ListRow } from "@/components/ListRow";
-import { Sheet } from "@/components/Sheet";
 import { formatPressureRange } from "@/domain/limits";
 import type { Axle, Limits } from "@/domain/model";
 import { useDisplayUnits } from "@/hooks/usePrefs";
-import { AxleLimitsForm } from "./AxleLimitsForm";
+import { AxleLimitsSheet } from "./AxleLimitsSheet";
 import { parseLimitsValues } from "./limitsValues";
 import type { VehicleValues } from "./vehicleValues";
 
@@ -48,13 +47,14 @@ export function AxleRow({ axle, onChange }: AxleRowProps): ReactNode {
           />
         }
       />
-      <Sheet isOpen={isSheetOpen} title={`${title} limits`} onClose={() => setIsSheetOpen(false)}>
-        <AxleLimitsForm
+      {isSheetOpen && (
+        <AxleLimitsSheet
           axle={axle}
           defaultLimits={parseLimitsValues(getValues("limits"), units)}
           onSubmit={changeLimits}
+          onClose={() => setIsSheetOpen(false)}
         />
-      </Sheet>
+      )}
     </>
   );
 }

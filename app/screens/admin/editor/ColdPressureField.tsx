@@ -9,7 +9,7 @@ import { applyColdPressure, type LimitsFormValues } from "./limitsValues";
 export function ColdPressureField(): ReactNode {
   const { control, getValues, setError, setValue } = useFormContext<LimitsFormValues>();
   const units = useDisplayUnits();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(getValues("limits.coldPressure") !== "");
 
   function handleApply(): void {
     const values = getValues("limits");

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from "react";
 import { useAdminNavigation } from "@/app/navigation/adminRoutes";
 import { ConfirmRequestSheet } from "@/app/screens/admin/shared/ConfirmRequestSheet";
 import { OfflineEditStrip } from "@/app/screens/admin/shared/OfflineEditStrip";
-import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { Header } from "@/components/Header";
 import { NoticeStrip } from "@/components/NoticeStrip";
 import { showToast } from "@/components/Toast";
@@ -11,6 +10,7 @@ import type { Unit, VehicleSettings } from "@/domain/model";
 import { useUnit } from "@/hooks/useFleet";
 import { useAdminServices } from "@/hooks/useServices";
 import { getErrorCode } from "@/services/ports/backendError";
+import { DiscardSheet } from "./DiscardSheet";
 import { useDiscardPrompt } from "./useDiscardPrompt";
 import { VehicleActions } from "./VehicleActions";
 import { VehicleForm } from "./VehicleForm";
@@ -108,13 +108,8 @@ export function VehicleEditor({ initialSettings, initialUnit }: VehicleEditorPro
           onClose={() => setIsReloadSheetOpen(false)}
         />
       )}
-      <ConfirmSheet
+      <DiscardSheet
         isOpen={discardPrompt.isOpen}
-        title="Discard changes?"
-        message="What you entered has not been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        variant="destructive"
         onConfirm={discardPrompt.confirmDiscard}
         onClose={discardPrompt.closePrompt}
       />

@@ -138,6 +138,14 @@ describe("a stored vehicle", () => {
     expect(screen.getByLabelText("Axle 1, Default limits")).toBeVisible();
   });
 
+  test("closing edited axle limits prompts, and can keep the text", async () => {
+    await pressControl("Axle 1, Default limits");
+    await fillField("Axle 1 low pressure", "100");
+    await pressControl("Close sheet");
+    await pressControl("Keep editing");
+    expect(screen.getByLabelText("Axle 1 low pressure")).toHaveDisplayValue("100");
+  });
+
   test("lists the sensors that a layout releases before it writes", async () => {
     await pressControl("Axle 1 dual", "radio");
     await pressControl("Save changes");
