@@ -3,14 +3,12 @@ import { registerRootComponent } from "expo";
 import { randomUUID } from "expo-crypto";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
-import { createAudioSession } from "@/adapters/device/audio/audioSession";
-import { createSpeaker } from "@/adapters/device/audio/speaker";
-import { createTonePlayer } from "@/adapters/device/audio/tonePlayer";
 import { clock } from "@/adapters/device/clock";
 import { createFirebaseBackend } from "@/adapters/firebase/createFirebaseBackend";
 import { App } from "@/app/App";
 import { createServices } from "@/services/createServices";
 import { applyAirplaneMode } from "./adapters/applyAirplaneMode";
+import { connectBrowserAudio } from "./adapters/connectBrowserAudio";
 import { connectEmulators } from "./adapters/connectEmulators";
 import { developmentFiles } from "./adapters/developmentFiles";
 import { createFakeQrCamera } from "./fakes/FakeQrCamera";
@@ -34,17 +32,7 @@ const services = createServices({
 const simulator = new Simulator(phone, services);
 const QrCamera = createFakeQrCamera(simulator.qrScans);
 
-// The fake audio sets the timing, and the real adapters make it audible.
-const audioSession = createAudioSession(logger);
-const tonePlayer = createTonePlayer(audioSession, logger);
-const speaker = createSpeaker(audioSession, logger);
-phone.outputs.subscribe((output) => {
-  if (output.type === "tone") tonePlayer.playTone(output.tone, output.volume, () => undefined);
-  if (output.type === "speech") speaker.speakText(output.text, output.volume, () => undefined);
-  if (output.type !== "audioStop") return;
-  tonePlayer.stopTone();
-  speaker.stopSpeech();
-});
+if (Platform.OS === "web") connectBrowserAudio(phone, logger);
 
 // The browser tests and the console control the simulator through this global.
 Object.assign(globalThis, { simulator });

@@ -16,6 +16,11 @@ test.each([
   expect(formatPressureTrend(readings, "psi")).toBe(expected);
 });
 
+test("measures a drop from the peak of a warm-up", () => {
+  const readings = [690, 750, 690].map((kpa, index) => ({ kpa, at: index * 5 * 60_000 }));
+  expect(formatPressureTrend(readings, "psi")).toBe("Down 9 psi in 5 min");
+});
+
 test("gives no trend for one reading", () => {
   expect(formatPressureTrend([{ kpa: 700, at: 0 }], "psi")).toBeNull();
 });

@@ -27,7 +27,10 @@ export function formatHotTireHint(reading: Reading, tempUnit: TempUnit): string 
   return `${formatTemperature(reading.tempC, tempUnit)} · Do not let air out of a hot tire`;
 }
 
-/** Compares the first and last of `readings`: "Down 17 psi in 14 min". Null for fewer than two. */
+/**
+ * Describes `readings` as "Down 17 psi in 14 min", or returns null for fewer than two. A drop is
+ * measured from the peak, so that an earlier warm-up does not hide it.
+ */
 export function formatPressureTrend(
   readings: readonly Reading[],
   unit: PressureUnit,
@@ -35,8 +38,12 @@ export function formatPressureTrend(
   const first = readings[0];
   const last = readings.at(-1);
   if (!first || !last || first === last) return null;
-  const changeKpa = last.kpa - first.kpa;
-  const duration = formatDuration(last.at - first.at);
+  const peak = readings.reduce((highest, reading) =>
+    reading.kpa >= highest.kpa ? reading : highest,
+  );
+  const start = peak.kpa - last.kpa >= MIN_TREND_KPA ? peak : first;
+  const changeKpa = last.kpa - start.kpa;
+  const duration = formatDuration(last.at - start.at);
   if (Math.abs(changeKpa) < MIN_TREND_KPA) return `Steady for ${duration}`;
   return `${changeKpa > 0 ? "Up" : "Down"} ${formatPressure(Math.abs(changeKpa), unit)} in ${duration}`;
 }

@@ -18,6 +18,8 @@ export interface CoreServices {
   scheduler: Scheduler;
   device: DeviceStore;
   localStore: LocalStore;
+  /** Writes in its own batches, so that a fleet cache that does not fit blocks no other write. */
+  cacheStore: LocalStore;
   prefs: PrefsService;
   session: SessionService;
   permissions: PermissionService;
@@ -43,6 +45,7 @@ export function createCoreServices(adapters: Adapters): CoreServices {
   return {
     ...base,
     permissions,
+    cacheStore: new LocalStore(adapters.storage, scheduler, logger),
     session: new SessionService(base),
     scan: new ScanService({ ...base, permissions }),
     alertPlayer: new AlertPlayer(base),

@@ -10,6 +10,7 @@ import { connectDongleSignals } from "./dongle/dongleSignals";
 import { createFleetServices, type FleetServices } from "./fleet/createFleetServices";
 import { readCheckpoint } from "./monitor/checkpoint";
 import { MonitoringService } from "./monitor/MonitoringService";
+import { NearbyUnits } from "./nearby/NearbyUnits";
 import { getDriverStorage } from "./storage/storageSchema";
 import { RefusalLog } from "./sync/RefusalLog";
 import { sendOperation } from "./sync/sendOperation";
@@ -23,6 +24,7 @@ export interface DriverServices extends UserContext, FleetServices {
   monitoring: MonitoringService;
   announcer: AlarmAnnouncer;
   dongle: DongleService;
+  nearbyUnits: NearbyUnits;
 }
 
 /**
@@ -60,5 +62,15 @@ export async function createDriverServices(context: UserContext): Promise<Driver
   connectInterruptionNotices(context, couplingStore);
   syncQueue.resumeSync();
 
-  return { ...base, role: "driver", refusalLog, coupling, monitoring, announcer, dongle };
+  const nearbyUnits = new NearbyUnits({ ...base, monitoring });
+  return {
+    ...base,
+    role: "driver",
+    refusalLog,
+    coupling,
+    monitoring,
+    announcer,
+    dongle,
+    nearbyUnits,
+  };
 }

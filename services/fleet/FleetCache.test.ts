@@ -46,3 +46,15 @@ it("finds a sensor at its latest position", async () => {
   await editUnit("t-101", {}, { "A1-R": "AB12CD" });
   expect(fleet.findSensor("AB12CD").position).toBe("A1-R");
 });
+
+test("a cache write that does not fit does not block the coupling's write", async () => {
+  const { storage } = app.phone;
+  const multiSet = storage.multiSet.bind(storage);
+  storage.multiSet = (entries) =>
+    entries.some(([key]) => key.includes("/units/"))
+      ? Promise.reject(new Error("full"))
+      : multiSet(entries);
+  app.server.editUnit("t-102", {});
+  await app.coupleUnits("t-101");
+  expect(storage.items.has("haulgauge/v1/fleets/ridgeline/drivers/driver/coupling")).toBe(true);
+});

@@ -47,10 +47,10 @@ export class FleetCache {
 
   /** Never rejects: without a readable cache, the cursor stays 0 and the fleet is downloaded. */
   async restoreUnits(): Promise<void> {
-    const { localStore, logger, user } = this.context;
+    const { cacheStore, logger, user } = this.context;
     try {
-      const cursor = await localStore.readItem(this.storage.cursor);
-      const units = await localStore.readCollection(this.storage.units);
+      const cursor = await cacheStore.readItem(this.storage.cursor);
+      const units = await cacheStore.readCollection(this.storage.units);
       if (cursor && units.length >= cursor.unitCount) this.cursor = cursor.syncTimestamp;
       this.publishUnits(units.filter((unit) => this.isNewer(unit.vehicle)));
     } catch (error) {
@@ -77,7 +77,7 @@ export class FleetCache {
   saveUnits(units: readonly Unit[]): void {
     const newerUnits = units.filter((unit) => this.isNewer(unit.vehicle));
     for (const unit of newerUnits) {
-      this.context.localStore.writeItem(
+      this.context.cacheStore.writeItem(
         getCollectionItem(this.storage.units, unit.vehicle.id),
         unit,
       );
@@ -94,7 +94,7 @@ export class FleetCache {
     if (syncTimestamp <= this.cursor) return;
     this.cursor = syncTimestamp;
     const unitCount = this.store.getState().unitsById.size;
-    this.context.localStore.writeItem(this.storage.cursor, { syncTimestamp, unitCount });
+    this.context.cacheStore.writeItem(this.storage.cursor, { syncTimestamp, unitCount });
   }
 
   private publishUnits(changedUnits: readonly Unit[]): void {

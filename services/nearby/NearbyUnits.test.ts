@@ -1,7 +1,6 @@
 import { createLargeFleet } from "@/dev/fixtures/createLargeFleet";
 import { SEED_FLEET, TEST_LOGINS } from "@/dev/seed/logins";
 import { startSignedInApp, TRACTOR_ID, TRAILER_ID } from "@/tests/support/TestApp";
-import { getNearbyUnits } from "./NearbyUnits";
 
 let app;
 let nearbyUnits;
@@ -9,7 +8,7 @@ let stopDiscovery;
 
 async function startDiscovery(options) {
   app = await startSignedInApp(TEST_LOGINS.driver, options);
-  nearbyUnits = getNearbyUnits(app.driver);
+  nearbyUnits = app.driver.nearbyUnits;
   stopDiscovery = nearbyUnits.startDiscovery();
 }
 

@@ -5,12 +5,19 @@ import { decodeAdvertisement } from "@/domain/decoders/decodeAdvertisement";
 import { getLimits } from "@/domain/limits";
 import type { Limits, Reading, Unit } from "@/domain/model";
 import { evaluateTireState } from "@/domain/tireState";
-import type { DriverServices } from "@/services/createDriverServices";
+import type { UserContext } from "@/services/createCoreServices";
+import type { FleetCache } from "@/services/fleet/FleetCache";
+import type { MonitoringService } from "@/services/monitor/MonitoringService";
 import type { Unsubscribe } from "@/services/ports/subscription";
 import type { Timer } from "@/services/runtime/Scheduler";
 
 const PUBLISH_DELAY_MS = 500;
 const EXPIRY_CHECK_INTERVAL_MS = 30_000;
+
+interface Dependencies extends UserContext {
+  fleet: FleetCache;
+  monitoring: MonitoringService;
+}
 
 export interface NearbyStatus {
   inRangeCount: number;
@@ -34,7 +41,7 @@ function hasSameStatus(previous: Reading | null, current: Reading, limits: Limit
  * it counts until its reading is stale. The cost of an advertisement is independent of the number
  * of sensors in range: only the units that changed are summarized, once per `PUBLISH_DELAY_MS`.
  */
-class NearbyUnits {
+export class NearbyUnits {
   readonly store = createStore<{ statuses: NearbyStatuses }>(() => ({ statuses: new Map() }));
   private readonly readingsBySensorId = new Map<string, Reading>();
   private readonly changedVehicleIds = new Set<string>();
@@ -43,7 +50,7 @@ class NearbyUnits {
   private consumerCount = 0;
   private stopScan: Unsubscribe | null = null;
 
-  constructor(private readonly context: DriverServices) {
+  constructor(private readonly context: Dependencies) {
     const { device, scope } = context;
     this.publishTimer = scope.createTimer(() => this.publishChanges());
     this.expiryTimer = scope.createTimer(() => this.expireReadings());
@@ -129,13 +136,4 @@ class NearbyUnits {
       lowCount: abnormalTires.filter(({ reason }) => reason === "low").length,
     };
   }
-}
-
-const instances = new WeakMap<DriverServices, NearbyUnits>();
-
-/** Returns the session's single instance, so that readings carry over between picker steps. */
-export function getNearbyUnits(context: DriverServices): NearbyUnits {
-  const instance = instances.get(context) ?? new NearbyUnits(context);
-  instances.set(context, instance);
-  return instance;
 }

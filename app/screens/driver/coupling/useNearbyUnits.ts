@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from "react";
 import { useDriverServices } from "@/hooks/useServices";
 import { useStoreValue } from "@/hooks/useStoreValue";
-import { getNearbyUnits, type NearbyStatuses } from "@/services/nearby/NearbyUnits";
+import type { NearbyStatuses } from "@/services/nearby/NearbyUnits";
 
 export interface NearbyView {
   statuses: NearbyStatuses;
@@ -14,7 +14,7 @@ export interface NearbyView {
 
 /** Scans for the fleet's sensors while the component is mounted. */
 export function useNearbyUnits(): NearbyView {
-  const nearbyUnits = getNearbyUnits(useDriverServices());
+  const { nearbyUnits } = useDriverServices();
   const statuses = useStoreValue(nearbyUnits.store, (state) => state.statuses);
   const [snapshot, setSnapshot] = useState<NearbyStatuses | null>(null);
 

@@ -22,6 +22,6 @@ export function DriverNotices(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  viewport: { flexGrow: 0, flexShrink: 0, maxHeight: 150 },
+  viewport: { flexGrow: 0, flexShrink: 0, maxHeight: 170 },
   notices: { gap: 1 },
 });

@@ -32,7 +32,8 @@ export interface TireDetailProps {
 export function TireHeadline({ tire, readings, now }: TireDetailProps): ReactNode {
   const { pressureUnit } = useDisplayUnits();
   const { reading, state } = tire;
-  const badge = STATE_BADGES[state];
+  const needsCheck = state === "ok" && tire.advisories.length > 0;
+  const badge = STATE_BADGES[needsCheck ? "warn" : state];
   const color = state === "ok" ? "text" : TONE_COLORS[badge.tone].text;
   const caption =
     reading && state === "stale"
@@ -53,7 +54,7 @@ export function TireHeadline({ tire, readings, now }: TireDetailProps): ReactNod
           </Text>
         </View>
         <View style={styles.status}>
-          <Badge label={formatTireStatus(tire)} {...badge} />
+          <Badge label={needsCheck ? "Needs a check" : formatTireStatus(tire)} {...badge} />
           <Text variant="detail" color="textSecondary" align="right">
             {caption}
           </Text>
