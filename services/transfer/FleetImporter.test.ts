@@ -122,6 +122,22 @@ describe("importing", () => {
     expect(importer.store.getState().plan.newVehicles).toHaveLength(12);
   });
 
+  test("downloads a large import in one request", async () => {
+    await chooseFile(formatFleetCsv(createLargeFleet(40), { pressureUnit: "psi", tempUnit: "F" }));
+    const getSensorMaps = jest.spyOn(app.admin.fleetRepository, "getSensorMaps");
+    await importer.startImport();
+    await flushPromises();
+    expect(getSensorMaps).toHaveBeenCalledTimes(1);
+  });
+
+  test("follows the fleet's changes again after an import", async () => {
+    await chooseFile(SMALL_FILE);
+    await importer.startImport();
+    app.server.saveUnit(createStoredUnit({ unitNumber: "T-9" }));
+    await flushPromises();
+    expect(app.admin.fleet.getUnit("vehicle-1").vehicle.unitNumber).toBe("T-9");
+  });
+
   test("starts no further vehicle after sign-out", async () => {
     await chooseFile(LARGE_FILE);
     const createVehicle = jest.spyOn(app.admin.adminRepository, "createVehicle");

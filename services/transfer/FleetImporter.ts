@@ -7,6 +7,7 @@ import { getErrorCode, type BackendErrorCode } from "@/services/ports/backendErr
 import type { PickedFile } from "@/services/ports/files";
 import { ImportRun } from "./ImportRun";
 import { loadConfirmedFleet } from "./loadConfirmedFleet";
+import { pauseFleetWatcher } from "./pauseFleetWatcher";
 
 /** Lets the busy state reach the screen before parsing blocks the JavaScript thread. */
 const RENDER_DELAY_MS = 100;
@@ -65,12 +66,15 @@ export class FleetImporter {
     const { plan } = state;
     const run = new ImportRun(this.context, plan);
     this.publishState({ step: "importing", plan, run });
+    // The watcher would download a vehicle and sort the fleet again after each of thousands of
+    // commits. One download at the end replaces those.
+    const resumeFleetWatcher = pauseFleetWatcher(this.context);
     await run.executePlan();
     this.publishState({ step: "finished", plan, run });
-    // The fleet's watcher downloads one change at a time, so it falls behind a large import.
     await loadConfirmedFleet(this.context).catch((error) =>
       this.context.logger.logError("Refreshing the fleet after an import failed", error),
     );
+    resumeFleetWatcher();
   }
 
   stopImport(): void {

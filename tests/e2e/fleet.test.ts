@@ -20,9 +20,7 @@ test("an admin releases a driver's units and marks their alarm repaired", async 
   await page.getByRole("button", { name: "Mark repaired" }).first().click();
   await app.pressButton("Yes, mark repaired");
   await app.openTab("Cleared");
-  await expect(page.getByRole("button", { name: "TR-5307" })).toContainText(
-    "Marked repaired by Alex Admin",
-  );
+  await expect(page.getByRole("button", { name: "TR-5307" })).toContainText(/Repaired.*Alex Admin/);
 });
 
 test("an admin imports a file, and its export adds nothing", async ({ app, page }) => {

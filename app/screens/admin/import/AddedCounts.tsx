@@ -13,14 +13,18 @@ interface AddedCountsProps {
 export function AddedCounts({ plan, progress }: AddedCountsProps): ReactNode {
   return (
     <View style={styles.row}>
-      <StatTile
-        label="Vehicles added"
-        value={`${progress.addedVehicleCount} of ${plan.newVehicles.length}`}
-      />
-      <StatTile
-        label="Sensors added"
-        value={`${progress.addedSensorCount} of ${plan.newSensorCount}`}
-      />
+      {plan.newVehicles.length > 0 && (
+        <StatTile
+          label="Vehicles added"
+          value={`${progress.addedVehicleCount} of ${plan.newVehicles.length}`}
+        />
+      )}
+      {plan.newSensorCount > 0 && (
+        <StatTile
+          label="Sensors added"
+          value={`${progress.addedSensorCount} of ${plan.newSensorCount}`}
+        />
+      )}
     </View>
   );
 }

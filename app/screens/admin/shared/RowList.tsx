@@ -4,7 +4,7 @@ import { SPACING } from "@/constants/spacing";
 import { useTheme } from "@/hooks/useTheme";
 
 /** In screen heights. It bounds the rows that a search keystroke can render. */
-const WINDOW_SIZE = 5;
+const WINDOW_SIZE = 3;
 
 export interface RowEdges {
   isFirst: boolean;

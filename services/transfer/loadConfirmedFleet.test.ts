@@ -1,0 +1,25 @@
+import { createLargeFleet } from "@/dev/fixtures/createLargeFleet";
+import { TEST_LOGINS } from "@/dev/seed/logins";
+import { createStoredUnit } from "@/tests/support/fleetCsv";
+import { startSignedInApp } from "@/tests/support/TestApp";
+import { loadConfirmedFleet } from "./loadConfirmedFleet";
+
+let app;
+
+// In the background, the cache receives no changes.
+beforeEach(async () => {
+  app = await startSignedInApp(TEST_LOGINS.admin, { units: [] });
+  await app.updatePhone({ isForeground: false });
+});
+
+test("downloads the sensors of 40 uncached vehicles", async () => {
+  for (const unit of createLargeFleet(40)) app.server.saveUnit(unit);
+  const units = await loadConfirmedFleet(app.admin);
+  expect(units.flatMap(({ sensors }) => Object.values(sensors))).toHaveLength(340);
+});
+
+test("reads a changed vehicle's binding when the bindings query is out of date", async () => {
+  app.server.saveUnit(createStoredUnit({}, { "A1-L": "AA0001" }));
+  jest.spyOn(app.admin.fleetRepository, "getSensorMaps").mockResolvedValue(new Map());
+  expect(await loadConfirmedFleet(app.admin)).toMatchObject([{ sensors: { "A1-L": "AA0001" } }]);
+});
