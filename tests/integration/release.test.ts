@@ -3,8 +3,6 @@ import { startEmulatorProxy } from "@/tests/support/emulator/startEmulatorProxy"
 import { startSignedInPhone } from "@/tests/support/emulator/startSignedInPhone";
 import { waitForState } from "@/tests/support/waitForState";
 
-const SELECTION = { tractorId: "tractor", trailerIds: [] };
-
 let fleet;
 let proxy;
 let firstDriver;
@@ -17,7 +15,7 @@ beforeEach(async () => {
   await fleet.addUnit("tractor");
   firstDriver = await startSignedInPhone(fleet.driver, proxy.ports);
   secondDriver = await startSignedInPhone(fleet.otherDriver);
-  await firstDriver.services.coupling.coupleUnits(SELECTION);
+  await coupleTractor(firstDriver);
   releasedCouplingId = getCurrentCoupling(firstDriver).coupling.id;
   proxy.cutConnection();
   firstDriver.phone.store.setState({ isOnline: false });
@@ -27,19 +25,24 @@ beforeEach(async () => {
   await admin.services.oversight.releaseCoupling(releasedCouplingId);
 });
 
+async function coupleTractor({ services }) {
+  await waitForState(services.fleet.store, ({ unitsById }) => unitsById.has("tractor"));
+  await services.coupling.coupleUnits({ tractorId: "tractor", trailerIds: [] });
+}
+
 function getCurrentCoupling(driver) {
   return driver.services.coupling.store.getState().current;
 }
 
 test("another driver couples a released tractor at once", async () => {
-  await secondDriver.services.coupling.coupleUnits(SELECTION);
+  await coupleTractor(secondDriver);
   expect(getCurrentCoupling(secondDriver).status).toBe("confirmed");
   expect((await fleet.readDocument("vehicles/tractor")).coupledBy).toBe(fleet.otherDriver.id);
 });
 
 test("a late queued uncouple does not release the tractor again", async () => {
   const { syncQueue } = firstDriver.services;
-  await secondDriver.services.coupling.coupleUnits(SELECTION);
+  await coupleTractor(secondDriver);
   expect(syncQueue.store.getState().operations).toMatchObject([{ type: "endCoupling" }]);
 
   proxy.restoreConnection();

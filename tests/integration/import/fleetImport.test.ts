@@ -26,6 +26,8 @@ async function previewCsv({ phone, services }, text) {
 /** Exports from a new phone, which has nothing cached. */
 async function readFleetCsv(fleet) {
   const { phone, services } = await startSignedInPhone(fleet.admin);
+  // The background stops the fleet's watcher, so the export downloads every vehicle itself.
+  phone.store.setState({ isForeground: false });
   const shareCsv = jest.spyOn(phone.files, "shareCsv");
   await exportFleet(services);
   return shareCsv.mock.calls[0][1];

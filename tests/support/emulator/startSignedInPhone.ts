@@ -26,6 +26,5 @@ export async function startSignedInPhone(user: User, ports = EMULATOR_PORTS) {
   await waitForState(services.store, ({ isStarted }) => isStarted);
   await services.session.signIn(user.email, TEST_PASSWORD);
   const { userServices } = await waitForState(services.store, (state) => state.userServices);
-  await waitForState(userServices.fleetSync.changeQuery.store, ({ value }) => value);
   return { phone, services: userServices };
 }
