@@ -1,10 +1,10 @@
-const PLATFORMS = ["ios", "android"];
+// Jest keeps one transform cache per project, so the scripts select test levels by path instead.
+
 const UNCOMPILED_PACKAGES = [
   "@?react-native",
   "@?expo",
   "@react-navigation",
   "@gorhom",
-  "@?firebase",
   "rn-swipe-button",
   "standard-navigation",
   "toastify-react-native",
@@ -15,20 +15,18 @@ const sharedConfig = {
   modulePathIgnorePatterns: ["<rootDir>/.cache/", "<rootDir>/functions/lib/"],
 };
 
-function createNodeProject(displayName, directories) {
-  return {
-    ...sharedConfig,
-    displayName,
-    testEnvironment: "node",
-    testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
-  };
-}
+const nodeProject = {
+  ...sharedConfig,
+  displayName: "node",
+  testEnvironment: "node",
+  testMatch: ["<rootDir>/{domain,services,constants,dev,functions/src,tests}/**/*.test.ts"],
+};
 
-function createPhoneProject(displayName, platform, patterns) {
+function createPhoneProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...sharedConfig,
-    displayName,
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: "react-native-worklets/jest/resolver",
     transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
@@ -37,33 +35,17 @@ function createPhoneProject(displayName, platform, patterns) {
       "/node_modules/@react-native/babel-preset/",
     ],
     setupFilesAfterEnv: ["<rootDir>/tests/support/setupPhone.ts"],
-    testMatch: patterns.map((pattern) => `<rootDir>/${pattern}`),
+    // The timers of the tab view and of virtualized lists would update state outside act().
+    fakeTimers: { enableGlobally: true, doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] },
+    testMatch: [
+      "<rootDir>/**/*.{test,bench}.tsx",
+      "<rootDir>/{adapters/device,config}/**/*.test.ts",
+    ],
   };
 }
 
 module.exports = {
   // The first render compiles React Native, which is slow on a cold cache.
   testTimeout: 120_000,
-  projects: [
-    createNodeProject("unit", [
-      "domain",
-      "services",
-      "constants",
-      "dev",
-      "functions/src",
-      "tests/faults",
-    ]),
-    createNodeProject("emulator", ["tests/rules", "tests/integration"]),
-    createNodeProject("build", ["tests/build"]),
-    ...PLATFORMS.flatMap((platform) => [
-      createPhoneProject(platform, platform, [
-        "{app,components,context,hooks,dev}/**/*.test.tsx",
-        "{adapters/device,config}/**/*.test.{ts,tsx}",
-      ]),
-      {
-        ...createPhoneProject(`acceptance-${platform}`, platform, ["tests/acceptance/*.test.tsx"]),
-        testEnvironment: "<rootDir>/tests/support/emulator/EmulatorEnvironment.js",
-      },
-    ]),
-  ],
+  projects: [nodeProject, createPhoneProject("ios"), createPhoneProject("android")],
 };

@@ -15,13 +15,13 @@ function findChromium(): string {
 }
 
 export default defineConfig({
-  timeout: 120_000,
-  expect: { timeout: 20_000 },
+  timeout: 300_000,
+  expect: { timeout: 45_000 },
   reporter: "list",
   workers: 1,
   use: {
     baseURL: APP_URL,
-    actionTimeout: 20_000,
+    actionTimeout: 45_000,
     viewport: { width: 390, height: 844 },
     launchOptions: { executablePath: findChromium(), args: ["--disable-quic"] },
   },

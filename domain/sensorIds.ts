@@ -1,3 +1,6 @@
+/** Every supported sensor format carries a three-byte ID. */
+export const BROADCAST_ID_LENGTH = 6;
+
 export const INVALID_SENSOR_ID_MESSAGE = "Enter 6 to 8 characters, using only 0–9 and A–F.";
 
 /**

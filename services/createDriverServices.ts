@@ -58,7 +58,7 @@ export async function createDriverServices(context: UserContext): Promise<Driver
   connectAlarmNotifications(context, alarms, announcer);
   connectDongleSignals(context, dongle, { alarms, announcer, tires });
   connectTireNotices(context, tires);
-  monitoring.followCoupling(couplingStore);
+  monitoring.followCoupling(coupling);
   connectInterruptionNotices(context, couplingStore);
   syncQueue.resumeSync();
 

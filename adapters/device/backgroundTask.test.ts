@@ -79,6 +79,21 @@ describePlatform("android", () => {
     });
   });
 
+  test.each([
+    [999, true],
+    [1000, false],
+  ])(
+    "%d ms after an event, the callback that enables timers is pending: %s",
+    async (elapsedMs, expected) => {
+      await task.startTask();
+      await fakeLocation.emitStationaryFix();
+
+      await jest.advanceTimersByTimeAsync(elapsedMs);
+
+      expect(fakeTasks.isCallbackPending).toBe(expected);
+    },
+  );
+
   test("keeps running if a restart is rejected in the background", async () => {
     await task.startTask();
     fakeAppState.setState("background");

@@ -1,10 +1,12 @@
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
+import { Platform } from "react-native";
 import type { BackgroundTask } from "@/services/ports/backgroundTask";
 import type { Logger } from "@/services/ports/system";
 import { createSerialQueue } from "./serialQueue";
 
 const TASK_NAME = "haulgauge-monitoring";
+const TIMER_WINDOW_MS = 1000;
 
 const TASK_OPTIONS: Location.LocationTaskOptions = {
   accuracy: Location.Accuracy.High,
@@ -33,11 +35,14 @@ export function createBackgroundTask(logger: Logger): BackgroundTask {
   const enqueue = createSerialQueue();
   const listeners = new Set<() => void>();
 
-  defineTask(TASK_NAME, ({ error }) => {
+  defineTask(TASK_NAME, async ({ error }) => {
     // An event without a fix, as in a tunnel, must still advance the services' deadlines.
     if (error) logger.logError(`Task ${TASK_NAME} reported an error`, error);
     for (const listener of listeners) listener();
-    return Promise.resolve();
+    // In the background, Android runs JavaScript timers only while this callback is pending, and
+    // the Firestore SDK needs them to send writes and deliver snapshots.
+    if (Platform.OS === "android")
+      await new Promise((resolve) => setTimeout(resolve, TIMER_WINDOW_MS));
   });
 
   async function stopUpdates(): Promise<void> {

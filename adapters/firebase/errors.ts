@@ -20,7 +20,8 @@ const ERROR_CODES_BY_STATUS: Record<string, BackendErrorCode> = {
 /** Converts a failure of Firestore or of a callable function. */
 export function convertError(error: unknown): BackendError {
   if (error instanceof BackendError) return error;
-  if (!(error instanceof FirebaseError)) return new BackendError("unknown", String(error));
+  // An internal SDK failure is not a refusal by the server, so the write must stay queued.
+  if (!(error instanceof FirebaseError)) return new BackendError("unavailable", String(error));
   const message = `${error.code}: ${error.message}`;
   // An Auth error means that the ID token was not refreshed, so the request was never sent.
   if (error.code.startsWith("auth/")) return new BackendError("unavailable", message);

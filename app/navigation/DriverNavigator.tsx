@@ -7,11 +7,9 @@ import { RotationScreen } from "@/app/screens/driver/rotation/RotationScreen";
 import { AlarmBannerLayout } from "@/app/screens/driver/status/AlarmBannerLayout";
 import { TireDetailScreen } from "@/app/screens/driver/tireDetail/TireDetailScreen";
 import { PermissionsScreen } from "@/app/screens/permissions/PermissionsScreen";
-import { useDriverServices } from "@/hooks/useServices";
-import { useStoreValue } from "@/hooks/useStoreValue";
-import { PERMISSION_NAMES } from "@/services/ports/permissions";
 import type { DriverScreenProps, DriverStackParams } from "./driverRoutes";
 import { DriverTabs } from "./DriverTabs";
+import { useIsGateShown } from "./useIsGateShown";
 
 const Stack = createNativeStackNavigator<DriverStackParams>();
 
@@ -19,24 +17,8 @@ function PermissionsRoute({ navigation }: DriverScreenProps<"Permissions">): Rea
   return <PermissionsScreen onClose={() => navigation.goBack()} />;
 }
 
-/** A coupled driver never meets the gate, because it would hide their tires and alarms. */
-function useIsGateRequired(): boolean {
-  const { coupling, permissions, prefs } = useDriverServices();
-  const isCoupled = useStoreValue(coupling.store, (state) => state.current !== null);
-  const isSkipped = useStoreValue(prefs.store, (state) => state.isBackgroundLocationSkipped);
-  const requiredNames = PERMISSION_NAMES.filter(
-    (name) => name !== "backgroundLocation" || !isSkipped,
-  );
-  const isPermissionMissing = useStoreValue(
-    permissions.store,
-    ({ report }) =>
-      report !== null && requiredNames.some((name) => report.statuses[name] !== "granted"),
-  );
-  return isPermissionMissing && !isCoupled;
-}
-
 export function DriverNavigator(): ReactNode {
-  if (useIsGateRequired()) return <PermissionsScreen />;
+  if (useIsGateShown()) return <PermissionsScreen />;
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={DriverTabs} />

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { useKeepAwake } from "expo-keep-awake";
 import type { ReactNode } from "react";
 import { DriverAlarmsScreen } from "@/app/screens/driver/alarms/DriverAlarmsScreen";
 import { DriverHomeScreen } from "@/app/screens/driver/home/DriverHomeScreen";
@@ -29,23 +30,33 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
   );
 }
 
+/** The tabs stay mounted below every driver screen, so this covers all of them. */
+function KeepAwake(): null {
+  useKeepAwake("monitoring", { suppressDeactivateWarnings: true });
+  return null;
+}
+
 export function DriverTabs(): ReactNode {
   const { coupling, monitoring } = useDriverServices();
   const alarmCount = useStoreValue(monitoring.alarms.store, (state) => state.alarms.length);
+  const isCoupled = useStoreValue(coupling.store, (state) => state.current !== null);
   return (
-    <Tabs.Navigator
-      initialRouteName={coupling.store.getState().current ? "Monitor" : "Home"}
-      screenOptions={{ headerShown: false }}
-      tabBar={renderTabBar}
-    >
-      <Tabs.Screen name="Home" component={DriverHomeScreen} />
-      <Tabs.Screen name="Monitor" component={LiveMonitorScreen} />
-      <Tabs.Screen
-        name="Alarms"
-        component={DriverAlarmsScreen}
-        options={{ tabBarBadge: alarmCount || undefined }}
-      />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
-    </Tabs.Navigator>
+    <>
+      {isCoupled && <KeepAwake />}
+      <Tabs.Navigator
+        initialRouteName={isCoupled ? "Monitor" : "Home"}
+        screenOptions={{ headerShown: false }}
+        tabBar={renderTabBar}
+      >
+        <Tabs.Screen name="Home" component={DriverHomeScreen} />
+        <Tabs.Screen name="Monitor" component={LiveMonitorScreen} />
+        <Tabs.Screen
+          name="Alarms"
+          component={DriverAlarmsScreen}
+          options={{ tabBarBadge: alarmCount || undefined }}
+        />
+        <Tabs.Screen name="Settings" component={SettingsScreen} />
+      </Tabs.Navigator>
+    </>
   );
 }

@@ -6,8 +6,6 @@ import { Screen } from "@/components/Screen";
 import { renderWithUi } from "@/tests/support/renderWithUi";
 import { TabBar } from "./index";
 
-jest.useFakeTimers();
-
 const Tabs = createBottomTabNavigator();
 
 function EmptyScreen() {

@@ -3,8 +3,6 @@ import { View } from "react-native";
 import { renderWithUi } from "@/tests/support/renderWithUi";
 import { showToast } from "./index";
 
-jest.useFakeTimers();
-
 test("shows a success message for three seconds", () => {
   renderWithUi(<View />);
   act(() => showToast("T-101 saved"));

@@ -1,3 +1,4 @@
+import { createStore } from "zustand/vanilla";
 import type { CoreServices } from "@/services/createCoreServices";
 import type { Tone } from "@/services/ports/audio";
 import type { Timer } from "@/services/runtime/Scheduler";
@@ -26,6 +27,8 @@ const TEST_ALERT: Alert = {
 
 /** Plays alerts one at a time, each as a tone and then a voice line. Alarms precede notices. */
 export class AlertPlayer {
+  /** `isSpeechFailing` is true from a voice line that times out until one that finishes. */
+  readonly store = createStore(() => ({ isSpeechFailing: false }));
   private queue: Alert[] = [];
   private playback: Playback | null = null;
   private readonly stageTimer: Timer;
@@ -73,7 +76,10 @@ export class AlertPlayer {
     const text = alert.getText();
     if (!voiceOn || text === null) return this.finishAlert(alert);
     const onDone = this.beginStage({ alert, stage: "speech" }, SPEECH_TIMEOUT_MS);
-    this.core.adapters.speaker.speakText(text, volume, onDone);
+    this.core.adapters.speaker.speakText(text, volume, () => {
+      this.store.setState({ isSpeechFailing: false });
+      onDone();
+    });
   }
 
   /** Returns the completion callback of `playback`, which is ignored once the stage has ended. */
@@ -93,6 +99,7 @@ export class AlertPlayer {
   private handleStageTimeout(): void {
     const { playback } = this;
     this.stopOutput();
+    if (playback?.stage === "speech") this.store.setState({ isSpeechFailing: true });
     if (playback) this.completeStage(playback);
   }
 

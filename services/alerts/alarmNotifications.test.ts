@@ -52,3 +52,11 @@ describe("in the background", () => {
     expect(app.listVisibleNotifications()).toEqual([]);
   });
 });
+
+it("titles the repeat of a recovering tire Back in range", async () => {
+  await app.updatePhone({ isForeground: false });
+  await app.raiseAlarm();
+  app.emitPacket("A1-L", { kpa: 700 });
+  await app.clock.advanceTime(70_000);
+  expect(app.listVisibleNotifications()).toMatchObject([{ title: "Back in range on T-101" }]);
+});

@@ -1,3 +1,4 @@
+import { getCurrentReason } from "@/domain/alarmLifecycle";
 import { ALARM_TITLES } from "@/domain/alarmText";
 import { formatAlarmLine } from "@/domain/voiceLines";
 import type { UserContext } from "@/services/createCoreServices";
@@ -22,7 +23,8 @@ export function connectAlarmNotifications(
   // A repeat posts again under the same ID, because background audio can fail without an error.
   announcer.announcements.subscribe((alarm) => {
     if (device.getState().isForeground) return;
-    const title = `${ALARM_TITLES[alarm.record.reason]} on ${alarm.tire.unitNumber}`;
+    const reason = getCurrentReason(alarm);
+    const title = `${reason ? ALARM_TITLES[reason] : "Back in range"} on ${alarm.tire.unitNumber}`;
     const body = formatAlarmLine(alarm, prefs.store.getState());
     notifier.notify(title, body, { id: alarm.record.id, kind: "alarm" });
   });

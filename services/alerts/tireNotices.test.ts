@@ -99,3 +99,11 @@ describe("signal loss in the background", () => {
     expect(app.listVisibleNotifications()).toEqual([]);
   });
 });
+
+it("removes the no-signal notifications on uncoupling", async () => {
+  await app.updatePhone({ isForeground: false });
+  await app.clock.advanceTime(10 * 60_000);
+  expect(app.listVisibleNotifications()).toHaveLength(2);
+  app.driver.coupling.uncoupleUnits();
+  expect(app.listVisibleNotifications()).toEqual([]);
+});

@@ -13,6 +13,10 @@ function reportPressureLoss(context: UserContext, { previous, current }: TireCha
   });
 }
 
+function getSignalLossId(vehicleId: string): string {
+  return `no-signal-${vehicleId}`;
+}
+
 /** A scan can end without an error, and a unit whose tires are all stale is the only symptom. */
 function reportSignalLoss(
   context: UserContext,
@@ -21,7 +25,7 @@ function reportSignalLoss(
 ): void {
   if (hasNoSignal(previous) === hasNoSignal(current)) return;
   const { notifier } = context.adapters;
-  const id = `no-signal-${current.vehicleId}`;
+  const id = getSignalLossId(current.vehicleId);
   if (!hasNoSignal(current)) return notifier.cancelNotification(id);
 
   const unit = tires.store.getState().units[current.unitIndex];
@@ -36,5 +40,11 @@ export function connectTireNotices(context: UserContext, tires: TireStores): voi
   tires.statusChanges.subscribe((change) => {
     reportPressureLoss(context, change);
     reportSignalLoss(context, tires, change);
+  });
+  tires.store.subscribe(({ units }, previous) => {
+    for (const { vehicle } of previous.units) {
+      if (units.some((unit) => unit.vehicle.id === vehicle.id)) continue;
+      context.adapters.notifier.cancelNotification(getSignalLossId(vehicle.id));
+    }
   });
 }

@@ -124,3 +124,21 @@ it("queues a pending coupling again if its queue entry was lost", async () => {
   await app.updatePhone({ isOnline: true });
   expect(app.server.findOpenCoupling("driver").tractorId).toBe("t-102");
 });
+
+it("says aloud that another phone has replaced the coupled units", async () => {
+  const secondPhone = await startSignedInApp(TEST_LOGINS.driver, { server: app.server });
+  await secondPhone.coupleUnits("t-102");
+  await app.clock.advanceTime(1000);
+  expect(app.listSpokenLines()).toEqual([
+    "Your coupled units were changed on another phone. Check which tires are being watched.",
+  ]);
+});
+
+it("keeps alerting for a unit that was deleted while its coupling was pending", async () => {
+  await app.updatePhone({ isOnline: false });
+  await app.coupleUnits(TRACTOR_ID, "tr-1102");
+  app.server.editUnit("tr-1102", { deletedAt: "2027-03-01T14:00:00.000Z" }, {});
+  await app.updatePhone({ isOnline: true });
+  await app.raiseAlarm("A1-L-O", "tr-1102");
+  expect(app.listOpenAlarms()).toMatchObject([{ vehicleId: "tr-1102", position: "A1-L-O" }]);
+});

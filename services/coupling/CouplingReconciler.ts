@@ -1,10 +1,17 @@
 import { listVehicleIds } from "@/domain/couplings";
 import type { Coupling } from "@/domain/model";
+import { announceNotice } from "@/services/alerts/notices";
 import type { Unsubscribe } from "@/services/ports/subscription";
 import { Backoff } from "@/services/runtime/Backoff";
 import { watchWithRetry } from "@/services/runtime/watchWithRetry";
 import { resolveUnits } from "./coupledUnits";
 import { updateCurrentCoupling, type CouplingContext } from "./couplingStore";
+
+const REPLACEMENT_NOTICE = {
+  id: "coupling-replaced",
+  title: "Coupled units changed",
+  text: "Your coupled units were changed on another phone. Check which tires are being watched.",
+};
 
 /**
  * Follows changes to the driver's coupling that this phone did not see happen: an admin's release,
@@ -108,6 +115,8 @@ export class CouplingReconciler {
         previousCouplingId: null,
       });
     } else if (coupling) {
+      if (current && current.coupling.id !== coupling.id)
+        announceNotice(this.context, REPLACEMENT_NOTICE);
       const units = resolveUnits(this.context, coupling);
       couplingStore.setState({
         current: { coupling, status: "confirmed", rejectionReason: null, units },

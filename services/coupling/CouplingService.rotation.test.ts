@@ -95,9 +95,16 @@ describe("a sensor in alarm", () => {
 
 it("applies the limits of the sensor's new axle", async () => {
   await app.coupleUnits("t-102");
+  await rotateSensors({ vehicleId: "t-102", toPosition: "A2-L-O" });
+  app.emitPacket("A1-L", { kpa: 670 }, "t-102");
+  expect(app.listOpenAlarms()).toMatchObject([{ position: "A1-L", reason: "low" }]);
+});
+
+it("raises no alarm from a reading taken before the move to a stricter axle", async () => {
+  await app.coupleUnits("t-102");
   app.emitPacket("A2-L-O", { kpa: 670 }, "t-102");
   await rotateSensors({ vehicleId: "t-102", toPosition: "A2-L-O" });
-  expect(app.listOpenAlarms()).toMatchObject([{ position: "A1-L", reason: "low" }]);
+  expect(app.listOpenAlarms()).toEqual([]);
 });
 
 describe("offline", () => {

@@ -186,3 +186,28 @@ describe("a trailer change", () => {
     expect(listHolders(TRAILER_ID)).toEqual([null]);
   });
 });
+
+describe("a request that the server has not answered", () => {
+  beforeEach(async () => {
+    app.connection.setFault("unresponsive");
+    void app.driver.coupling.coupleUnits({ tractorId: TRACTOR_ID, trailerIds: [] });
+    await flushPromises();
+  });
+
+  it("has already started the background task", () => {
+    expect(app.phone.backgroundTask.isRunning()).toBe(true);
+  });
+
+  it("starts monitoring as soon as the app leaves the foreground", async () => {
+    await app.updatePhone({ isForeground: false });
+    await app.raiseAlarm();
+    expect(app.listSpokenLines()).toEqual(["Tractor, axle one, left: low pressure, 86 psi"]);
+  });
+});
+
+it("stops the background task after a refused request", async () => {
+  await otherApp.coupleUnits(TRACTOR_ID);
+  await expect(app.coupleUnits(TRACTOR_ID)).rejects.toMatchObject({ code: "couplingConflict" });
+  await flushPromises();
+  expect(app.phone.backgroundTask.isRunning()).toBe(false);
+});

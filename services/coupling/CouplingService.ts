@@ -3,6 +3,8 @@ import type { Coupling, RotationLog } from "@/domain/model";
 import { listPositions } from "@/domain/positions";
 import { applyRotation } from "@/domain/rotations";
 import { getErrorCode } from "@/services/ports/backendError";
+import type { Unsubscribe } from "@/services/ports/subscription";
+import { Emitter } from "@/services/runtime/Emitter";
 import type { SyncResult } from "@/services/sync/SyncQueue";
 import { resolveUnits, syncCoupledUnits } from "./coupledUnits";
 import { CouplingReconciler } from "./CouplingReconciler";
@@ -13,6 +15,8 @@ type SensorMove = Pick<RotationLog, "vehicleId" | "fromPosition" | "toPosition">
 /** The driver's commands on their coupling. Each one works offline. */
 export class CouplingService {
   readonly store: CouplingStore;
+  /** Emits true when `coupleUnits` starts waiting for the server, and false when it has finished. */
+  readonly requestActivity = new Emitter<boolean>();
   private readonly reconciler: CouplingReconciler;
   private activeRequest: Promise<void> | null = null;
 
@@ -29,8 +33,10 @@ export class CouplingService {
    * with the `BackendError` and nothing changes. A second call joins the one in progress.
    */
   coupleUnits(selection: UnitSelection): Promise<void> {
+    this.requestActivity.emit(true);
     this.activeRequest ??= this.openCoupling(selection).finally(() => {
       this.activeRequest = null;
+      this.requestActivity.emit(false);
       this.reconciler.requestCheck();
     });
     return this.activeRequest;
@@ -117,12 +123,22 @@ export class CouplingService {
   ): Promise<"confirmed" | "pending"> {
     const { device, repository, syncQueue } = this.context;
     if (!device.getState().isOnline) return "pending";
+    let unsubscribe: Unsubscribe | undefined;
     try {
-      await syncQueue.sendAfterQueue(() => repository.openCoupling(coupling, previousCouplingId));
-      return "confirmed";
+      return await new Promise((resolve, reject) => {
+        // The system may suspend or kill an app in the background, so the wait ends there.
+        unsubscribe = device.subscribe(({ isForeground, isOnline }) => {
+          if (!isForeground || !isOnline) resolve("pending");
+        });
+        syncQueue
+          .sendAfterQueue(() => repository.openCoupling(coupling, previousCouplingId))
+          .then(() => resolve("confirmed"), reject);
+      });
     } catch (error) {
       if (getErrorCode(error) === "unavailable") return "pending";
       throw error;
+    } finally {
+      unsubscribe?.();
     }
   }
 

@@ -26,6 +26,8 @@ function findLatestUnit(context: CouplingContext, vehicleId: string): Unit | und
   if (!cachedUnit) return coupledUnit;
   const unit = applyQueuedRotations(context, cachedUnit);
   if (!coupledUnit) return unit;
+  // A vehicle deleted while its coupling was pending keeps its sensors until the driver stops.
+  if (unit.vehicle.deletedAt) return coupledUnit;
   // Until the queue is restored, only the coupling's copy includes the queued rotations.
   if (!syncQueue.store.getState().isRestored) return coupledUnit;
   if (unit.vehicle.syncTimestamp < coupledUnit.vehicle.syncTimestamp) return coupledUnit;

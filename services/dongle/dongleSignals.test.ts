@@ -89,3 +89,12 @@ describe("after reconnecting", () => {
     expect(app.listDongleCodes()).toEqual([]);
   });
 });
+
+it("sends 3 after reconnecting if the alarm cleared in the meantime", async () => {
+  await app.raiseAlarm();
+  await app.updatePhone({ isDongleInRange: false });
+  app.emitPackets(3, "A1-L");
+  await app.updatePhone({ isDongleInRange: true });
+  await app.clock.advanceTime(2000);
+  expect(app.listDongleCodes()).toEqual([1, 3]);
+});

@@ -21,11 +21,13 @@ export function connectDongleSignals(
   { alarms, announcer, tires }: SignalSources,
 ): void {
   let lastWarnTime = -Infinity;
+  let hasMissedClear = false;
   const hasOpenAlarm = (): boolean => alarms.store.getState().alarms.length > 0;
 
   announcer.announcements.subscribe(() => dongle.sendCode(DONGLE_CODES.alarm));
 
   alarms.events.subscribe(() => {
+    hasMissedClear = !hasOpenAlarm() && dongle.store.getState().status === "reconnecting";
     if (!hasOpenAlarm()) dongle.sendCode(DONGLE_CODES.clear);
   });
 
@@ -37,10 +39,13 @@ export function connectDongleSignals(
   });
 
   dongle.store.subscribe(({ status }) => {
+    if (status !== "connected") return;
     const now = scheduler.getTime();
     const isAlarmSounding = alarms.store
       .getState()
       .alarms.some(({ record, reading }) => !record.ackAt && !isStale(reading.at, now));
-    if (status === "connected" && isAlarmSounding) dongle.sendCode(DONGLE_CODES.alarm);
+    if (isAlarmSounding) dongle.sendCode(DONGLE_CODES.alarm);
+    if (hasMissedClear) dongle.sendCode(DONGLE_CODES.clear);
+    hasMissedClear = false;
   });
 }

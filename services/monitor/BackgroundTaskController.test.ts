@@ -33,6 +33,12 @@ it("restarts a task that the system stopped when the app returns to the foregrou
   expect(app.phone.backgroundTask.isRunning()).toBe(true);
 });
 
+it("keeps a running task when its restart is refused", async () => {
+  await app.updatePhone({ isForeground: false, isTaskStartRefused: true });
+  await app.updatePhone({ isForeground: true });
+  expect(app.phone.backgroundTask.isRunning()).toBe(true);
+});
+
 describe("a relaunch in the background that cannot start the task", () => {
   beforeEach(async () => {
     await app.updatePhone({ isForeground: false, isTaskStartRefused: true });

@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { announceNotice } from "@/services/alerts/notices";
 import type { UserContext } from "@/services/createCoreServices";
 
 const FAILURE_NOTIFICATION_ID = "background-task-failed";
@@ -10,6 +11,7 @@ export class BackgroundTaskController {
   private isMonitoring = false;
   /** Null until the first request, because a registration outlives the process. */
   private isTaskRequested: boolean | null = null;
+  private hasStarted = false;
   private lastRequest = Promise.resolve();
 
   constructor(private readonly context: UserContext) {
@@ -49,9 +51,12 @@ export class BackgroundTaskController {
     const { adapters, logger } = this.context;
     try {
       await adapters.backgroundTask.startTask();
+      this.hasStarted = true;
       this.setFailed(false);
     } catch (error) {
       logger.logError("startTask failed", error);
+      // A refused restart leaves the running task as it is.
+      if (this.hasStarted) return;
       this.setFailed(true);
       // Otherwise Android relaunches the app, without its service, for every location event.
       await adapters.backgroundTask.stopTask();
@@ -59,6 +64,7 @@ export class BackgroundTaskController {
   }
 
   private async stopTask(): Promise<void> {
+    this.hasStarted = false;
     this.setFailed(false);
     await this.context.adapters.backgroundTask.stopTask();
   }
@@ -73,10 +79,10 @@ export class BackgroundTaskController {
     if (!this.store.getState().hasFailed || device.getState().isForeground) {
       return adapters.notifier.cancelNotification(FAILURE_NOTIFICATION_ID);
     }
-    adapters.notifier.notify(
-      "Monitoring stopped",
-      "Haulgauge cannot run in the background. Open it to keep watching your tires.",
-      { id: FAILURE_NOTIFICATION_ID },
-    );
+    announceNotice(this.context, {
+      id: FAILURE_NOTIFICATION_ID,
+      title: "Monitoring stopped",
+      text: "Haulgauge cannot run in the background. Open it to keep watching your tires.",
+    });
   }
 }

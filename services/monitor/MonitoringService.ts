@@ -1,4 +1,4 @@
-import type { CouplingStore } from "@/services/coupling/couplingStore";
+import type { CouplingService } from "@/services/coupling/CouplingService";
 import type { UserContext } from "@/services/createCoreServices";
 import type { Unsubscribe } from "@/services/ports/subscription";
 import type { CurrentCoupling } from "@/services/storage/storageSchema";
@@ -33,8 +33,8 @@ export class MonitoringService {
     this.backgroundTask = new BackgroundTaskController(context);
   }
 
-  /** Resumes from the checkpoint, then applies each change in `couplingStore`. */
-  followCoupling(couplingStore: CouplingStore): void {
+  /** Resumes from the checkpoint, then applies each change of the coupling. */
+  followCoupling({ store: couplingStore, requestActivity }: CouplingService): void {
     const { scope, device } = this.context;
     const { current } = couplingStore.getState();
     this.monitor.setCoupling(current, this.checkpoint);
@@ -46,6 +46,14 @@ export class MonitoringService {
     scope.addCleanup(
       couplingStore.subscribe((state, previous) =>
         this.applyCoupling(state.current, previous.current),
+      ),
+    );
+    scope.addCleanup(
+      // Android starts the task only in the foreground, which the driver may leave before the reply.
+      requestActivity.subscribe((isRequesting) =>
+        this.backgroundTask.setMonitoring(
+          isRequesting || couplingStore.getState().current !== null,
+        ),
       ),
     );
     scope.addCleanup(

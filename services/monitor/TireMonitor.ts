@@ -1,3 +1,4 @@
+import { shallow } from "zustand/vanilla/shallow";
 import type { Advertisement } from "@/domain/advertisement";
 import type { AlarmProgress } from "@/domain/alarmLifecycle";
 import { decodeAdvertisement, listSensorServiceUuids } from "@/domain/decoders/decodeAdvertisement";
@@ -18,6 +19,8 @@ interface MonitoredSensor {
   history: SensorHistory;
   isForegroundOnly: boolean;
 }
+
+type SensorIndex = Map<string, MonitoredSensor>;
 
 export interface MonitorProgress {
   readings: readonly Reading[];
@@ -47,7 +50,7 @@ export class TireMonitor {
   private readonly advisories = new AdvisoryTracker();
   private readonly backgroundUuids: ReadonlySet<string>;
   private readonly staleTimer: Timer;
-  private sensors = new Map<string, MonitoredSensor>();
+  private sensors: SensorIndex = new Map();
   private couplingId = "";
 
   constructor(
@@ -63,11 +66,12 @@ export class TireMonitor {
   setCoupling(current: CurrentCoupling | null, storedProgress?: MonitorProgress): void {
     const units = current?.units ?? [];
     this.couplingId = current?.coupling.id ?? "";
-    this.indexSensors(units);
+    const previousSensors = this.sensors;
+    this.indexSensors(units, previousSensors);
     this.advisories.setUnits(units);
     if (storedProgress) this.restoreProgress(storedProgress);
     this.alarms.relocateAlarms((sensorId) => this.sensors.get(sensorId)?.tire);
-    this.applyLimits();
+    this.applyChangedLimits(previousSensors);
     this.tires.publishUnits(units, (tire) => this.createSnapshot(tire));
     this.expireSensors();
   }
@@ -97,8 +101,7 @@ export class TireMonitor {
     return [...this.sensors.values()].flatMap(({ history }) => history.getLatestReading() ?? []);
   }
 
-  private indexSensors(units: readonly Unit[]): void {
-    const previousSensors = this.sensors;
+  private indexSensors(units: readonly Unit[], previousSensors: SensorIndex): void {
     const now = this.context.scheduler.getTime();
     this.sensors = new Map();
     for (const tire of listTiresInSyncOrder(units)) {
@@ -124,10 +127,16 @@ export class TireMonitor {
     }
   }
 
-  /** Alerts for a current reading that changed limits or a rotation have made abnormal. */
-  private applyLimits(): void {
+  /**
+   * Alerts for a current reading that changed limits have made abnormal. A rotated tire waits for
+   * its next packet, because its pressure is usually adjusted during the move.
+   */
+  private applyChangedLimits(previousSensors: SensorIndex): void {
     const now = this.context.scheduler.getTime();
-    for (const { tire, history } of this.sensors.values()) {
+    for (const { sensorId, tire, history } of this.sensors.values()) {
+      const previousTire = previousSensors.get(sensorId)?.tire;
+      if (previousTire?.position !== tire.position || shallow(previousTire.limits, tire.limits))
+        continue;
       const reading = history.getLatestReading();
       if (reading && evaluateTireState(reading, tire.limits, now).state === "alarm") {
         this.alarms.reapplyReading(tire, reading, this.couplingId);

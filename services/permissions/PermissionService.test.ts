@@ -1,4 +1,4 @@
-import { startSignedInApp } from "@/tests/support/TestApp";
+import { startSignedInApp, TRACTOR_ID } from "@/tests/support/TestApp";
 import { getScanBlocker } from "./PermissionService";
 
 let app;
@@ -50,4 +50,13 @@ it("keeps the last report when a check fails", async () => {
   jest.spyOn(adapters.permissions, "getReport").mockRejectedValue(new Error("No activity"));
   await permissions.refreshReport();
   expect(permissions.canScan()).toBe(true);
+});
+
+it("scans when the permissions cannot be read at launch", async () => {
+  await app.coupleUnits(TRACTOR_ID);
+  const adapters = app.phone.createAdapters();
+  adapters.permissions.getReport = () => Promise.reject(new Error("Native call failed"));
+  app.phone.createAdapters = () => adapters;
+  await app.restartApp();
+  expect(app.phone.scanner.activeScan).not.toBeNull();
 });

@@ -52,6 +52,8 @@ export class PermissionService {
       if (this.isGranted("bluetooth")) this.watchPower();
     } catch (error) {
       this.core.logger.logError("Reading the permissions failed", error);
+      // The scan is attempted anyway, and reports its own failure if a permission is missing.
+      this.watchPower();
     }
   }
 

@@ -1,8 +1,9 @@
+/** @jest-environment ./tests/support/emulator/EmulatorEnvironment.js */
 import { screen, waitFor, within } from "@testing-library/react-native";
 import { fillField, pressControl } from "@/tests/support/controlActions";
 import { createTestFleet } from "@/tests/support/emulator/createTestFleet";
 import { startEmulatorProxy } from "@/tests/support/emulator/startEmulatorProxy";
-import { runAction } from "@/tests/support/renderApp";
+import { runAction } from "@/tests/support/runAction";
 import {
   addSeedUnits,
   emitSteerPacket,
@@ -11,6 +12,8 @@ import {
   pressLoadedControl,
   signIn,
 } from "./steps";
+
+jest.useRealTimers();
 
 const LOW_PRESSURE_LINE = "Tractor, axle one, left: low pressure, 86 psi";
 

@@ -5,7 +5,8 @@ import { getSeedUnit } from "@/dev/seed/units";
 import { fillField, pressControl } from "@/tests/support/controlActions";
 import { connectBackend } from "@/tests/support/emulator/connectBackend";
 import { TEST_PASSWORD } from "@/tests/support/emulator/createTestFleet";
-import { renderApp, runAction } from "@/tests/support/renderApp";
+import { renderApp } from "@/tests/support/renderApp";
+import { runAction } from "@/tests/support/runAction";
 import { TestApp } from "@/tests/support/TestApp";
 
 configure({ asyncUtilTimeout: 60_000 });

@@ -19,9 +19,9 @@ it.each([
   expect(convertError(new FirebaseError(firebaseCode, "failed")).code).toBe(expectedCode);
 });
 
-it("converts an error from outside the SDK to unknown", () => {
+it("converts an internal SDK failure to unavailable, so that the write stays queued", () => {
   expect(convertError(new TypeError("failed"))).toMatchObject({
     name: "BackendError",
-    code: "unknown",
+    code: "unavailable",
   });
 });

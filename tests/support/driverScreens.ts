@@ -6,8 +6,6 @@ import { startSignedInApp } from "./TestApp";
 const SMALL_FLEET = ["T-101", "T-102", "T-103", "TR-1102", "TR-2814", "TR-5307"].map(getSeedUnit);
 
 export function startDriverApp(options = {}) {
-  // The timers of the tab view and of virtualized lists would update state outside act().
-  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
   return startSignedInApp(TEST_LOGINS.driver, { units: SMALL_FLEET, ...options });
 }
 

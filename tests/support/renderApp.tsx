@@ -1,16 +1,8 @@
-import { act, render } from "@testing-library/react-native";
+import { render } from "@testing-library/react-native";
 import { App } from "@/app/App";
 import { createFakeQrCamera } from "@/dev/fakes/FakeQrCamera";
-import { flushPromises } from "@/dev/fakes/SimulatedClock";
 import { Emitter } from "@/services/runtime/Emitter";
-
-/** Runs `action`, then lets the services and the screens settle. */
-export async function runAction(action = () => {}) {
-  await act(async () => {
-    await action();
-    await flushPromises();
-  });
-}
+import { runAction } from "./runAction";
 
 /** Renders the whole app on `app.services`. Emit on the returned `qrScans` to scan a QR code. */
 export async function renderApp(app) {

@@ -5,8 +5,6 @@ import { startSignedInApp } from "./TestApp";
 
 /** Renders Admin Home for a fleet of `units`. */
 export async function renderAdminHome(units) {
-  // The timers of virtualized lists would update state outside act().
-  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
   const app = await startSignedInApp(TEST_LOGINS.admin, { units });
   return { app, ...(await renderApp(app)) };
 }

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { TEST_LOGINS } from "@/dev/seed/logins";
 import { BackendError } from "@/services/ports/backendError";
-import { renderApp, runAction } from "@/tests/support/renderApp";
+import { renderApp } from "@/tests/support/renderApp";
+import { runAction } from "@/tests/support/runAction";
 import { TestApp } from "@/tests/support/TestApp";
 
 let app;

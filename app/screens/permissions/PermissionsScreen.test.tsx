@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { pressControl } from "@/tests/support/controlActions";
 import { changePermissions, startDriverApp } from "@/tests/support/driverScreens";
-import { renderApp, runAction } from "@/tests/support/renderApp";
+import { renderApp } from "@/tests/support/renderApp";
+import { runAction } from "@/tests/support/runAction";
 
 let app;
 
@@ -71,4 +72,16 @@ test.each([
 ])("on %s shows %i best-effort notices", async (platform, expectedCount) => {
   await openGate({ notifications: "denied" }, { platform });
   expect(screen.queryAllByText("Screen-off warnings are best effort")).toHaveLength(expectedCount);
+});
+
+test("keeps the gate when a coupling is recovered from the server", async () => {
+  app = await startDriverApp();
+  await changePermissions(app, { bluetooth: "requestable" });
+  await renderApp(app);
+  const coupling = { id: "recovered", driverId: "driver", tractorId: "t-101", trailerIds: [] };
+  await runAction(() =>
+    app.server.openCoupling({ ...coupling, startedAt: "2027-03-01T06:00:00.000Z", endedAt: null }),
+  );
+  expect(app.getCoupling().status).toBe("confirmed");
+  expect(screen.getByText("Set up alerts")).toBeVisible();
 });

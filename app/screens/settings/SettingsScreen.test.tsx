@@ -3,7 +3,8 @@ import { DONGLE_ADVERTISEMENT, FAKE_DONGLE } from "@/dev/fakes/FakeDongle";
 import { TEST_LOGINS } from "@/dev/seed/logins";
 import { selectPickerValue, pressControl } from "@/tests/support/controlActions";
 import { startDriverApp } from "@/tests/support/driverScreens";
-import { renderApp, runAction } from "@/tests/support/renderApp";
+import { renderApp } from "@/tests/support/renderApp";
+import { runAction } from "@/tests/support/runAction";
 import { startSignedInApp, TRACTOR_ID } from "@/tests/support/TestApp";
 
 let app;

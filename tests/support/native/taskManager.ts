@@ -10,13 +10,18 @@ export const fakeTasks = createFake(
     executors: new Map<string, (body: TaskBody) => Promise<unknown>>(),
     /** Registrations outlive the process; definitions do not. */
     registeredNames: new Set<string>(),
+    isCallbackPending: false,
   }),
   {
     async runTask(name: string, body: TaskBody) {
       if (!this.registeredNames.has(name)) return;
       const executor = this.executors.get(name);
-      if (executor) await executor(body);
-      else this.registeredNames.delete(name);
+      if (!executor) {
+        this.registeredNames.delete(name);
+        return;
+      }
+      this.isCallbackPending = true;
+      void executor(body).then(() => (this.isCallbackPending = false));
     },
   },
 );

@@ -105,6 +105,11 @@ describe("Manual", () => {
     expect(screen.getByText("4 of 4 sensors assigned")).toBeVisible();
   });
 
+  test("warns of an ID that is longer than any sensor broadcasts", async () => {
+    await fillField("Sensor ID", "F91C30D2");
+    expect(screen.getByText(/^The supported sensors broadcast 6 characters/)).toBeVisible();
+  });
+
   test("rejects an ID that is not hexadecimal", async () => {
     await confirmText("12345G");
     expect(screen.getByText("Enter 6 to 8 characters, using only 0–9 and A–F.")).toBeVisible();

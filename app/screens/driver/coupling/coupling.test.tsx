@@ -3,7 +3,8 @@ import { createLargeFleet } from "@/dev/fixtures/createLargeFleet";
 import { SEED_FLEET } from "@/dev/seed/logins";
 import { pressControl } from "@/tests/support/controlActions";
 import { assignToOtherDriver, startDriverApp } from "@/tests/support/driverScreens";
-import { renderApp, runAction } from "@/tests/support/renderApp";
+import { renderApp } from "@/tests/support/renderApp";
+import { runAction } from "@/tests/support/runAction";
 
 const RACE_MESSAGE = "Unit just coupled by another driver";
 const SUBMIT_LABEL = "Couple and start monitoring";

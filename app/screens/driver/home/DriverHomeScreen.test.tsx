@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { completeSlide, pressControl } from "@/tests/support/controlActions";
 import { assignToOtherDriver, startDriverApp } from "@/tests/support/driverScreens";
-import { renderApp, runAction } from "@/tests/support/renderApp";
+import { renderApp } from "@/tests/support/renderApp";
+import { runAction } from "@/tests/support/runAction";
 import { TRACTOR_ID, TRAILER_ID } from "@/tests/support/TestApp";
 
 let app;

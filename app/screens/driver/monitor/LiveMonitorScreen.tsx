@@ -1,6 +1,4 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
-import { useIsFocused } from "@react-navigation/native";
-import { useKeepAwake } from "expo-keep-awake";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useDriverNavigation, type DriverTabParams } from "@/app/navigation/driverRoutes";
@@ -17,18 +15,12 @@ import { LiveTireMap } from "./LiveTireMap";
 import { SummaryBar } from "./SummaryBar";
 import { UnitsToggle } from "./UnitsToggle";
 
-function KeepAwake(): null {
-  useKeepAwake("live-monitor", { suppressDeactivateWarnings: true });
-  return null;
-}
-
 export function LiveMonitorScreen({
   route,
 }: BottomTabScreenProps<DriverTabParams, "Monitor">): ReactNode {
   const navigation = useDriverNavigation();
   const units = useStoreValue(useDriverServices().monitoring.tires.store, (state) => state.units);
   const blocker = useScanBlocker();
-  const isFocused = useIsFocused();
   const header = <Header title="Live Monitor" left={<ConnectionBadge />} right={<UnitsToggle />} />;
 
   if (blocker) {
@@ -56,7 +48,6 @@ export function LiveMonitorScreen({
   }
   return (
     <Screen header={header} isScrollable={false} isPadded={false}>
-      {isFocused && <KeepAwake />}
       <SummaryBar />
       <DriverNotices />
       <LiveTireMap units={units} requestedVehicleId={route.params?.vehicleId} />

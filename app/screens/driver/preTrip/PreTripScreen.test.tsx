@@ -2,7 +2,8 @@ import { screen } from "@testing-library/react-native";
 import { FAKE_DONGLE } from "@/dev/fakes/FakeDongle";
 import { pressControl } from "@/tests/support/controlActions";
 import { changePermissions, startDriverApp } from "@/tests/support/driverScreens";
-import { renderApp, runAction } from "@/tests/support/renderApp";
+import { renderApp } from "@/tests/support/renderApp";
+import { runAction } from "@/tests/support/runAction";
 import { TRACTOR_ID, TRAILER_ID } from "@/tests/support/TestApp";
 
 let app;

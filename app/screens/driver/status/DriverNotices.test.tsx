@@ -73,3 +73,10 @@ test("says that storage is full", async () => {
   await runAction(() => app.raiseAlarm());
   expect(screen.getByText(/Free up some storage/)).toBeVisible();
 });
+
+test("says that the voice is not responding", async () => {
+  app.phone.audio.speakText = () => {};
+  await runAction(() => app.raiseAlarm());
+  await runAction(() => app.clock.advanceTime(12_000));
+  expect(screen.getByText(/^The voice is not responding/)).toBeVisible();
+});

@@ -5,9 +5,10 @@ import { useDriverServices } from "@/hooks/useServices";
 import { useStoreValue } from "@/hooks/useStoreValue";
 
 export function MonitoringNotices(): ReactNode {
-  const { monitoring, prefs } = useDriverServices();
+  const { alertPlayer, monitoring, prefs } = useDriverServices();
   const outageMs = useStoreValue(monitoring.heartbeat.store, (state) => state.outageMs);
   const isMuted = useStoreValue(prefs.store, (state) => state.volume === 0);
+  const isSpeechFailing = useStoreValue(alertPlayer.store, (state) => state.isSpeechFailing);
   return (
     <>
       {isMuted && (
@@ -16,6 +17,13 @@ export function MonitoringNotices(): ReactNode {
           icon="volume-off"
           message="Alerts are muted."
           action={{ label: "Unmute", onPress: () => prefs.updatePrefs({ volume: 1 }) }}
+        />
+      )}
+      {isSpeechFailing && (
+        <NoticeStrip
+          variant="warn"
+          icon="account-voice-off"
+          message="The voice is not responding, so alerts play only the tone. Restart your phone to fix it."
         />
       )}
       {outageMs !== null && (

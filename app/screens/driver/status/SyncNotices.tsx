@@ -52,8 +52,7 @@ export function SyncNotices(): ReactNode {
       {isExpired && (
         <NoticeStrip
           variant="warn"
-          message="Sign in again when you are parked, so that your records can sync."
-          action={{ label: "Sign in", onPress: () => session.signOut() }}
+          message="When you are parked, sign out and in again so that your records can sync."
         />
       )}
       {hasWriteError && (
