@@ -3,7 +3,7 @@ import { defineTask } from "expo-task-manager";
 import { Platform } from "react-native";
 import type { BackgroundTask } from "@/services/ports/backgroundTask";
 import type { Logger } from "@/services/ports/system";
-import { createSerialQueue } from "./serialQueue";
+import { createSerialQueue } from "@/adapters/serialQueue";
 
 const TASK_NAME = "haulgauge-monitoring";
 const TIMER_WINDOW_MS = 1000;

@@ -27,6 +27,27 @@ export function buildBindingsQuery(context: FleetContext, vehicleIds: readonly s
   return query(getCollection(context, "bindings"), where("vehicleId", "in", vehicleIds));
 }
 
+interface VehicleIdRange {
+  firstId: string;
+  lastId: string;
+}
+
+export function buildVehicleRangeQuery(context: FleetContext, range: VehicleIdRange): Query {
+  return query(
+    getCollection(context, "vehicles"),
+    where(documentId(), ">=", range.firstId),
+    where(documentId(), "<=", range.lastId),
+  );
+}
+
+export function buildBindingRangeQuery(context: FleetContext, range: VehicleIdRange): Query {
+  return query(
+    getCollection(context, "bindings"),
+    where("vehicleId", ">=", range.firstId),
+    where("vehicleId", "<=", range.lastId),
+  );
+}
+
 export function buildUsersQuery({ firestore, user }: FleetContext): Query {
   return query(collection(firestore, "users"), where("fleetId", "==", user.fleetId));
 }

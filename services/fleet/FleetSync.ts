@@ -52,6 +52,17 @@ export class FleetSync {
     this.saveUnits([unit]);
   }
 
+  /** Caches `vehicles`, which must be every change after the cursor, and advances the cursor. */
+  async applyFleetChanges(vehicles: readonly Vehicle[]): Promise<void> {
+    // The repository can read the bindings of consecutive IDs in one query.
+    const sortedVehicles = [...vehicles].sort((first, second) => (first.id < second.id ? -1 : 1));
+    for (let offset = 0; offset < vehicles.length; offset += DOWNLOAD_PAGE_SIZE) {
+      await this.downloadUnits(sortedVehicles.slice(offset, offset + DOWNLOAD_PAGE_SIZE));
+      if (!this.context.scope.isActive()) return;
+    }
+    this.cache.advanceCursor(Math.max(...vehicles.map((vehicle) => vehicle.syncTimestamp)));
+  }
+
   private updateUnitWatchers(): void {
     const { scope, session } = this.context;
     const canWatch =
@@ -76,14 +87,6 @@ export class FleetSync {
       subscribe: (observer) => this.repository.watchVehicle(vehicleId, observer),
       onValue: (vehicle) => this.downloadUnits([vehicle]),
     });
-  }
-
-  private async applyFleetChanges(vehicles: readonly Vehicle[]): Promise<void> {
-    for (let offset = 0; offset < vehicles.length; offset += DOWNLOAD_PAGE_SIZE) {
-      await this.downloadUnits(vehicles.slice(offset, offset + DOWNLOAD_PAGE_SIZE));
-      if (!this.context.scope.isActive()) return;
-    }
-    this.cache.advanceCursor(Math.max(...vehicles.map((vehicle) => vehicle.syncTimestamp)));
   }
 
   /** Caches `vehicles`, reading the bindings again only where `updatedAt` has changed. */

@@ -43,7 +43,7 @@ export interface FleetRepository {
    */
   watchVehicles(cursor: number, observer: Observer<Vehicle[]>): Unsubscribe;
   watchVehicle(vehicleId: string, observer: Observer<Vehicle>): Unsubscribe;
-  /** Resolves to an entry for each of `vehicleIds`, which may number in the thousands. */
+  /** Resolves to an entry for each of `vehicleIds`. */
   getSensorMaps(vehicleIds: readonly string[]): Promise<Map<string, SensorMap>>;
   /** Reads a vehicle and its bindings, reflecting every write that has already committed. */
   getUnit(vehicleId: string): Promise<Unit>;

@@ -34,6 +34,7 @@ export class LiveQuery<Value> {
   private readonly responseTimer: Timer;
   private stopWatcher: Unsubscribe | null = null;
   private isStarted = false;
+  private isPaused = false;
 
   constructor(
     private readonly core: CoreServices,
@@ -57,6 +58,11 @@ export class LiveQuery<Value> {
     };
   }
 
+  setPaused(isPaused: boolean): void {
+    this.isPaused = isPaused;
+    this.restartWatcher();
+  }
+
   refreshQuery(): void {
     this.store.setState({ isRefreshing: true });
     this.restartWatcher();
@@ -66,7 +72,7 @@ export class LiveQuery<Value> {
     const { isForeground, isOnline } = this.core.device.getState();
     this.stopWatcher?.();
     this.responseTimer.cancel();
-    if (!this.isStarted || !isForeground) return;
+    if (!this.isStarted || this.isPaused || !isForeground) return;
     if (!isOnline) return this.reportFailure("unavailable");
 
     this.store.setState({ errorCode: null });

@@ -7,7 +7,6 @@ import { getErrorCode, type BackendErrorCode } from "@/services/ports/backendErr
 import type { PickedFile } from "@/services/ports/files";
 import { ImportRun } from "./ImportRun";
 import { loadConfirmedFleet } from "./loadConfirmedFleet";
-import { pauseFleetWatcher } from "./pauseFleetWatcher";
 
 /** Lets the busy state reach the screen before parsing blocks the JavaScript thread. */
 const RENDER_DELAY_MS = 100;
@@ -68,13 +67,14 @@ export class FleetImporter {
     this.publishState({ step: "importing", plan, run });
     // The watcher would download a vehicle and sort the fleet again after each of thousands of
     // commits. One download at the end replaces those.
-    const resumeFleetWatcher = pauseFleetWatcher(this.context);
+    const { changeQuery } = this.context.fleetSync;
+    changeQuery.setPaused(true);
     await run.executePlan();
     this.publishState({ step: "finished", plan, run });
     await loadConfirmedFleet(this.context).catch((error) =>
       this.context.logger.logError("Refreshing the fleet after an import failed", error),
     );
-    resumeFleetWatcher();
+    changeQuery.setPaused(false);
   }
 
   stopImport(): void {

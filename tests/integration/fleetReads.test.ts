@@ -93,6 +93,19 @@ describe("getSensorMaps", () => {
     ]);
   });
 
+  it("returns the sensors of vehicles that are scattered through the fleet", async () => {
+    const units = await Promise.all(
+      Array.from({ length: 62 }, (_, index) =>
+        fleet.addUnit(`unit${100 + index}`, {}, { "A1-L": `BB${1000 + index}` }),
+      ),
+    );
+    const requestedUnits = units.filter((_, index) => index % 2 === 0);
+    const sensorMaps = await phone.fleetRepository.getSensorMaps(
+      requestedUnits.map(({ vehicle }) => vehicle.id),
+    );
+    expect([...sensorMaps.values()]).toEqual(requestedUnits.map(({ sensors }) => sensors));
+  });
+
   it("omits a malformed binding", async () => {
     await fleet.writeDocument("bindings/tractor_A1-L", { sensorId: 7 });
     const sensorMaps = await phone.fleetRepository.getSensorMaps(["tractor"]);

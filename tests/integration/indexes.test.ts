@@ -20,6 +20,8 @@ interface RecordedQuery {
 
 const context = { user: { id: "driver", fleetId: "fleet" } } as FleetContext;
 
+const range = { firstId: "a", lastId: "z" };
+
 const ADAPTER_QUERIES: Record<keyof typeof queries, object[]> = {
   buildAlarmPageQuery: [queries.buildAlarmPageQuery(context, null, 1)],
   buildAlarmsQuery: [
@@ -29,12 +31,14 @@ const ADAPTER_QUERIES: Record<keyof typeof queries, object[]> = {
     queries.buildAlarmsQuery(context, { status: "unresolved" }, 1),
     queries.buildAlarmsQuery(context, { status: "cleared" }, 1),
   ],
+  buildBindingRangeQuery: [queries.buildBindingRangeQuery(context, range)],
   buildBindingsQuery: [queries.buildBindingsQuery(context, ["tractor"])],
   buildChangedVehiclesQuery: [queries.buildChangedVehiclesQuery(context, 0)],
   buildOpenCouplingsQuery: [queries.buildOpenCouplingsQuery(context)],
   buildOwnActiveAlarmsQuery: [queries.buildOwnActiveAlarmsQuery(context)],
   buildRotationsQuery: [queries.buildRotationsQuery(context, "tractor", 1)],
   buildUsersQuery: [queries.buildUsersQuery(context)],
+  buildVehicleRangeQuery: [queries.buildVehicleRangeQuery(context, range)],
 };
 
 /** The query of getActiveAlarms in functions/src/fleet/releaseCoupling.ts. */
@@ -71,6 +75,6 @@ it("declares exactly one composite index for each query on several fields", () =
   const adapterQueries = Object.values(ADAPTER_QUERIES).flat() as RecordedQuery[];
   const expectedIndexes = [...adapterQueries, FUNCTIONS_QUERY]
     .map(deriveIndex)
-    .filter(({ fields }) => fields.length > 1);
+    .filter(({ fields }) => new Set(fields.map(({ fieldPath }) => fieldPath)).size > 1);
   expect(new Set(indexes)).toEqual(new Set(expectedIndexes));
 });

@@ -1,5 +1,5 @@
 import { setAudioModeAsync, setIsAudioActiveAsync, type AudioMode } from "expo-audio";
-import { createSerialQueue } from "@/adapters/device/serialQueue";
+import { createSerialQueue } from "@/adapters/serialQueue";
 import type { Logger } from "@/services/ports/system";
 
 // iOS resets every omitted field, and its native default for playsInSilentMode is false.

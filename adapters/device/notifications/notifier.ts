@@ -1,6 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
-import { createSerialQueue } from "@/adapters/device/serialQueue";
+import { createSerialQueue } from "@/adapters/serialQueue";
 import type { NotificationOptions, Notifier } from "@/services/ports/notifier";
 import type { Unsubscribe } from "@/services/ports/subscription";
 import type { Logger } from "@/services/ports/system";
