@@ -2,7 +2,7 @@ import { z } from "zod";
 import { ALARM_REASONS, alarmReasonSchema, alarmSchema, readingSchema } from "./model";
 import type { Alarm, AlarmReason, Reading } from "./model";
 import type { Tire } from "./tires";
-import { COMPARISON_EPSILON, listAlarmReasons } from "./tireState";
+import { COMPARISON_EPSILON, isStale, listAlarmReasons } from "./tireState";
 
 const CLEAR_PACKET_COUNT = 3;
 const ESCALATION_PRESSURE_RATIO = 0.1;
@@ -32,7 +32,7 @@ export interface AlarmStep {
 }
 
 /** Returns the measurement that `reason` refers to: °C for "temp", otherwise kPa. */
-export function getAlarmValue(reason: AlarmReason, reading: Reading): number {
+function getAlarmValue(reason: AlarmReason, reading: Reading): number {
   return reason === "temp" ? reading.tempC : reading.kpa;
 }
 
@@ -112,6 +112,11 @@ function countNormalPacket(alarm: OpenAlarm, timestamp: string): AlarmStep {
 export function getCurrentReason({ record, reading, tire }: OpenAlarm): AlarmReason | null {
   const reasons = listAlarmReasons(reading, tire.limits);
   return reasons.includes(record.reason) ? record.reason : (reasons[0] ?? null);
+}
+
+/** An open alarm is silent once it is acknowledged, and while its sensor is stale. */
+export function shouldSoundAlarm({ record, reading }: OpenAlarm, now: number): boolean {
+  return !record.ackAt && !isStale(reading.at, now);
 }
 
 /** Returns a sort key, lowest for the worst alarm: the reason's rank, then the limit's margin. */

@@ -1,5 +1,4 @@
-import type { OpenAlarm } from "@/domain/alarmLifecycle";
-import { isStale } from "@/domain/tireState";
+import { shouldSoundAlarm, type OpenAlarm } from "@/domain/alarmLifecycle";
 import { formatAlarmLine } from "@/domain/voiceLines";
 import type { UserContext } from "@/services/createCoreServices";
 import type { AlarmEvent, AlarmTracker } from "@/services/monitor/AlarmTracker";
@@ -81,8 +80,7 @@ export class AlarmAnnouncer {
 
   private repeatAlarm(alarmId: string, kind: AnnouncementKind): void {
     const alarm = this.alarms.findAlarm(alarmId);
-    if (!alarm || alarm.record.ackAt) return;
-    if (isStale(alarm.reading.at, this.context.scheduler.getTime())) return;
+    if (!alarm || !shouldSoundAlarm(alarm, this.context.scheduler.getTime())) return;
     this.announceAlarm(alarm, kind);
   }
 

@@ -47,7 +47,7 @@ export class CouplingReconciler {
 
   private updateWatcher(): void {
     const { session, repository } = this.context;
-    if (session.store.getState().authStatus !== "confirmed") {
+    if (!session.isAuthConfirmed()) {
       this.stopWatcher?.();
       this.stopWatcher = null;
       return;

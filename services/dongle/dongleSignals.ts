@@ -1,4 +1,4 @@
-import { isStale } from "@/domain/tireState";
+import { shouldSoundAlarm } from "@/domain/alarmLifecycle";
 import type { AlarmAnnouncer } from "@/services/alerts/AlarmAnnouncer";
 import type { UserContext } from "@/services/createCoreServices";
 import type { AlarmTracker } from "@/services/monitor/AlarmTracker";
@@ -43,7 +43,7 @@ export function connectDongleSignals(
     const now = scheduler.getTime();
     const isAlarmSounding = alarms.store
       .getState()
-      .alarms.some(({ record, reading }) => !record.ackAt && !isStale(reading.at, now));
+      .alarms.some((alarm) => shouldSoundAlarm(alarm, now));
     if (isAlarmSounding) dongle.sendCode(DONGLE_CODES.alarm);
     if (hasMissedClear) dongle.sendCode(DONGLE_CODES.clear);
     hasMissedClear = false;

@@ -65,10 +65,7 @@ export class FleetSync {
 
   private updateUnitWatchers(): void {
     const { scope, session } = this.context;
-    const canWatch =
-      scope.isActive() &&
-      this.isCacheRestored &&
-      session.store.getState().authStatus === "confirmed";
+    const canWatch = scope.isActive() && this.isCacheRestored && session.isAuthConfirmed();
     const vehicleIds = canWatch ? this.trackedVehicleIds : [];
     for (const [vehicleId, stopWatcher] of this.unitWatchers) {
       if (vehicleIds.includes(vehicleId)) continue;

@@ -77,7 +77,7 @@ export class LiveQuery<Value> {
 
     this.store.setState({ errorCode: null });
     this.responseTimer.start(RESPONSE_TIMEOUT_MS);
-    if (this.core.session.store.getState().authStatus !== "confirmed") return;
+    if (!this.core.session.isAuthConfirmed()) return;
     this.stopWatcher = watchWithRetry(this.core, {
       name: this.options.name,
       subscribe: this.options.subscribe,

@@ -32,6 +32,11 @@ export class SessionService {
 
   constructor(private readonly core: Dependencies) {}
 
+  /** The server denies every request until this is true. */
+  isAuthConfirmed(): boolean {
+    return this.store.getState().authStatus === "confirmed";
+  }
+
   /** Signs in from the stored profile, without waiting for Auth or the network. */
   async restoreSession(): Promise<void> {
     this.store.setState({ user: await this.core.localStore.readItem(SESSION_ITEM) });
@@ -47,8 +52,7 @@ export class SessionService {
       this.applyProfile(await this.core.scheduler.applyTimeout(request, SIGN_IN_TIMEOUT_MS));
     } catch (error) {
       // The profile watcher may have settled the outcome first.
-      const { authStatus, errorCode } = this.store.getState();
-      if (authStatus === "confirmed" || errorCode) return;
+      if (this.isAuthConfirmed() || this.store.getState().errorCode) return;
       this.store.setState({ errorCode: getErrorCode(error) });
     }
   }

@@ -88,11 +88,7 @@ export class SyncQueue {
 
   private canSend(): boolean {
     const { scope, device, session } = this.context;
-    return (
-      scope.isActive() &&
-      device.getState().isOnline &&
-      session.store.getState().authStatus === "confirmed"
-    );
+    return scope.isActive() && device.getState().isOnline && session.isAuthConfirmed();
   }
 
   private async flushQueue(): Promise<void> {

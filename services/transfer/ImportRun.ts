@@ -3,7 +3,7 @@ import type { ExistingVehicle, ImportPlan, NewVehicle } from "@/domain/csv/planI
 import { createSensorMap, type FileBinding } from "@/domain/csv/readBindings";
 import type { AdminContext } from "@/services/createAdminServices";
 import { getErrorCode, type BackendErrorCode } from "@/services/ports/backendError";
-import { assertOnline } from "./assertOnline";
+import { assertOnline } from "@/services/runtime/assertOnline";
 
 const MAX_CONCURRENT_VEHICLES = 8;
 const WRITE_TIMEOUT_MS = 20_000;

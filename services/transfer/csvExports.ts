@@ -3,7 +3,7 @@ import { formatAlarmsCsv } from "@/domain/csv/exportAlarms";
 import { formatFleetCsv, formatFleetTemplate } from "@/domain/csv/exportFleet";
 import type { Alarm, User } from "@/domain/model";
 import type { AdminContext } from "@/services/createAdminServices";
-import { assertOnline } from "./assertOnline";
+import { assertOnline } from "@/services/runtime/assertOnline";
 import { loadConfirmedFleet } from "./loadConfirmedFleet";
 import { readFirstValue } from "./readFirstValue";
 

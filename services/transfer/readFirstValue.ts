@@ -1,6 +1,6 @@
 import type { CoreServices } from "@/services/createCoreServices";
 import type { Observer, Unsubscribe } from "@/services/ports/subscription";
-import { assertOnline } from "./assertOnline";
+import { assertOnline } from "@/services/runtime/assertOnline";
 
 const RESPONSE_TIMEOUT_MS = 30_000;
 

@@ -2,6 +2,7 @@ import type { Unit, Vehicle, VehicleSettings } from "@/domain/model";
 import type { AdminContext } from "@/services/createAdminServices";
 import type { BindingChange, DecodedVin } from "@/services/ports/adminRepository";
 import { BackendError, getErrorCode } from "@/services/ports/backendError";
+import { assertOnline } from "@/services/runtime/assertOnline";
 
 const VIN_DECODE_TIMEOUT_MS = 5000;
 
@@ -49,7 +50,7 @@ export class VehicleService {
 
   /** Resolves to the server's current version of `vehicleId`. */
   async reloadUnit(vehicleId: string): Promise<Unit> {
-    this.assertOnline();
+    assertOnline(this.context.device);
     await this.context.fleetSync.refreshUnit(vehicleId);
     const unit = this.context.fleet.getUnit(vehicleId);
     if (!unit) throw new BackendError("notFound", `Vehicle ${vehicleId} is not in the cache`);
@@ -60,7 +61,7 @@ export class VehicleService {
   async decodeVin(vin: string): Promise<DecodedVin | null> {
     const { adminRepository, logger, scheduler } = this.context;
     try {
-      this.assertOnline();
+      assertOnline(this.context.device);
       return await scheduler.applyTimeout(adminRepository.decodeVin(vin), VIN_DECODE_TIMEOUT_MS);
     } catch (error) {
       logger.logError(`Decoding vin ${vin} failed`, error);
@@ -70,16 +71,11 @@ export class VehicleService {
 
   private async sendWrite(vehicleId: string, startWrite: () => Promise<void>): Promise<void> {
     const { fleetSync, logger, scheduler } = this.context;
-    this.assertOnline();
+    assertOnline(this.context.device);
     await scheduler.applyTimeout(startWrite());
     // The write has committed. If the refresh fails, the fleet listener delivers the change later.
     await fleetSync
       .refreshUnit(vehicleId)
       .catch((error) => logger.logError(`Refreshing vehicle ${vehicleId} failed`, error));
-  }
-
-  private assertOnline(): void {
-    if (this.context.device.getState().isOnline) return;
-    throw new BackendError("unavailable", "The request was not sent because isOnline is false");
   }
 }

@@ -78,7 +78,7 @@ function shiftClock(app, { offsetMs }) {
 }
 
 function signIn(app) {
-  if (app.services.session.store.getState().authStatus === "confirmed") return;
+  if (app.services.session.isAuthConfirmed()) return;
   void app.services.session.signIn(DRIVER_LOGIN.user.email, DRIVER_LOGIN.password);
 }
 
