@@ -1,12 +1,12 @@
 import type { Position, SensorBinding, SensorMap, Vehicle } from "@/domain/model";
 import { listPositions } from "@/domain/positions";
+import { splitIntoChunks } from "@/domain/splitIntoChunks";
 import type { BindingChange } from "@/services/ports/adminRepository";
 import { BackendError, getErrorCode } from "@/services/ports/backendError";
 
 import type { FleetContext } from "./references";
 import { getBindingReference, getReference } from "./references";
 import { assertSensorsUnclaimed } from "./sensorClaims";
-import { splitIntoChunks } from "./splitIntoChunks";
 import { createNextVersion } from "./timestamps";
 import type { TransactionContext } from "./transactions";
 import { attemptFleetTransaction, runFleetTransaction } from "./transactions";

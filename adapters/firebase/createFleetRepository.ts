@@ -4,6 +4,7 @@ import { getCountFromServer, getDocsFromServer } from "firebase/firestore";
 import { createSerialQueue } from "@/adapters/serialQueue";
 import type { SensorMap } from "@/domain/model";
 import { alarmSchema } from "@/domain/model";
+import { splitIntoChunks } from "@/domain/splitIntoChunks";
 import type { FleetRepository } from "@/services/ports/backend";
 
 import { bindingSchema, parseValidDocuments, vehicleDocumentSchema } from "./documents";
@@ -18,7 +19,6 @@ import {
 } from "./queries";
 import type { FleetContext } from "./references";
 import { getReference } from "./references";
-import { splitIntoChunks } from "./splitIntoChunks";
 import { runFleetTransaction } from "./transactions";
 import { readUnit } from "./unitReads";
 

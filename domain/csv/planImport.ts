@@ -1,5 +1,6 @@
-import type { Position, Unit, Vehicle, VehicleSettings } from "@/domain/model";
+import type { Unit, Vehicle, VehicleSettings } from "@/domain/model";
 import { listPositions } from "@/domain/positions";
+import { createSensorIndex, type SensorIndex } from "@/domain/sensorIndex";
 import { getUnitNumberKey } from "@/domain/unitNumbers";
 import { describeIdentityConflict, listDifferingSettings } from "./compareSettings";
 import { formatAxlesCell } from "./fleetCells";
@@ -33,8 +34,6 @@ export interface ImportPlan extends Pick<FleetFile, "errors" | "ignoredColumns">
   existingSensorCount: number;
 }
 
-type SensorIndex = ReadonlyMap<string, { unitNumber: string; position: Position }>;
-
 /** Returns what `file` adds to `fleet`. The plan never changes a stored setting or binding. */
 export function planImport(file: FleetFile, fleet: readonly Unit[]): ImportPlan {
   const units = fleet.filter(({ vehicle }) => vehicle.deletedAt === null);
@@ -56,14 +55,6 @@ export function planImport(file: FleetFile, fleet: readonly Unit[]): ImportPlan 
     else addNewVehicle(plan, fileVehicle, sensorIndex);
   }
   return { ...plan, errors: mergeRowErrors(plan.errors) };
-}
-
-function createSensorIndex(units: readonly Unit[]): SensorIndex {
-  return new Map(
-    units.flatMap(({ vehicle: { unitNumber }, sensors }) =>
-      Object.entries(sensors).map(([position, sensorId]) => [sensorId, { unitNumber, position }]),
-    ),
-  );
 }
 
 function addNewVehicle(plan: ImportPlan, fileVehicle: FileVehicle, sensorIndex: SensorIndex): void {
@@ -122,9 +113,10 @@ function selectUnboundSensors(
   errors: RowError[],
 ): FileBinding[] {
   return bindings.filter(({ row, sensorId }) => {
-    const owner = sensorIndex.get(sensorId);
-    if (!owner) return true;
-    const message = `Sensor ${sensorId} is already on ${owner.unitNumber} at ${owner.position}.`;
+    const location = sensorIndex.get(sensorId);
+    if (!location) return true;
+    const { unit, position } = location;
+    const message = `Sensor ${sensorId} is already on ${unit.vehicle.unitNumber} at ${position}.`;
     errors.push({ row, message });
     return false;
   });

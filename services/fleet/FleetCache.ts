@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
-import type { Position, Unit } from "@/domain/model";
+import type { Unit } from "@/domain/model";
+import { createSensorIndex, type SensorIndex, type SensorLocation } from "@/domain/sensorIndex";
 import { getSearchKey, getSortKey } from "@/domain/unitNumbers";
 import type { UserContext } from "@/services/createCoreServices";
 import { getCollectionItem } from "@/services/storage/LocalStore";
@@ -9,11 +10,6 @@ import { getFleetStorage, type FleetStorage } from "@/services/storage/storageSc
 export interface FleetUnit extends Unit {
   sortKey: string;
   searchKey: string;
-}
-
-interface SensorLocation {
-  unit: FleetUnit;
-  position: Position;
 }
 
 interface FleetCacheState {
@@ -38,7 +34,7 @@ export class FleetCache {
     unitsById: new Map(),
   }));
   private readonly storage: FleetStorage;
-  private sensorIndex: Map<string, SensorLocation> | null = null;
+  private sensorIndex: SensorIndex | null = null;
   private cursor = 0;
 
   constructor(private readonly context: UserContext) {
@@ -64,7 +60,7 @@ export class FleetCache {
   }
 
   findSensor(sensorId: string): SensorLocation | undefined {
-    this.sensorIndex ??= this.buildSensorIndex();
+    this.sensorIndex ??= createSensorIndex(this.store.getState().units);
     return this.sensorIndex.get(sensorId);
   }
 
@@ -113,15 +109,5 @@ export class FleetCache {
       .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
     this.sensorIndex = null;
     this.store.setState({ units, unitsById });
-  }
-
-  private buildSensorIndex(): Map<string, SensorLocation> {
-    const index = new Map<string, SensorLocation>();
-    for (const unit of this.store.getState().units) {
-      for (const [position, sensorId] of Object.entries(unit.sensors)) {
-        index.set(sensorId, { unit, position });
-      }
-    }
-    return index;
   }
 }

@@ -1,4 +1,5 @@
 import type { Unit, Vehicle } from "@/domain/model";
+import { splitIntoChunks } from "@/domain/splitIntoChunks";
 import type { UserContext } from "@/services/createCoreServices";
 import type { FleetRepository } from "@/services/ports/backend";
 import type { Unsubscribe } from "@/services/ports/subscription";
@@ -56,8 +57,8 @@ export class FleetSync {
   async applyFleetChanges(vehicles: readonly Vehicle[]): Promise<void> {
     // The repository can read the bindings of consecutive IDs in one query.
     const sortedVehicles = [...vehicles].sort((first, second) => (first.id < second.id ? -1 : 1));
-    for (let offset = 0; offset < vehicles.length; offset += DOWNLOAD_PAGE_SIZE) {
-      await this.downloadUnits(sortedVehicles.slice(offset, offset + DOWNLOAD_PAGE_SIZE));
+    for (const page of splitIntoChunks(sortedVehicles, DOWNLOAD_PAGE_SIZE)) {
+      await this.downloadUnits(page);
       if (!this.context.scope.isActive()) return;
     }
     this.cache.advanceCursor(Math.max(...vehicles.map((vehicle) => vehicle.syncTimestamp)));

@@ -1,5 +1,6 @@
 import type { z } from "zod";
 import { createStore } from "zustand/vanilla";
+import { splitIntoChunks } from "@/domain/splitIntoChunks";
 import type { KeyValueStorage, Logger } from "@/services/ports/system";
 import { Backoff } from "@/services/runtime/Backoff";
 import type { Scheduler } from "@/services/runtime/Scheduler";
@@ -59,8 +60,7 @@ export class LocalStore {
     const allKeys = new Set([...this.unsavedChanges.keys(), ...(await this.storage.getAllKeys())]);
     const keys = [...allKeys].filter((key) => key.startsWith(collection.keyPrefix));
     const values: Value[] = [];
-    for (let offset = 0; offset < keys.length; offset += READ_PAGE_SIZE) {
-      const pageKeys = keys.slice(offset, offset + READ_PAGE_SIZE);
+    for (const pageKeys of splitIntoChunks(keys, READ_PAGE_SIZE)) {
       values.push(...(await this.readValues(pageKeys, collection.schema)));
     }
     return values;
