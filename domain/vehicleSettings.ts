@@ -1,17 +1,11 @@
+import { createAxles, formatAxleLayout } from "./axleLayout";
 import { DEFAULT_LIMITS } from "./limits";
 import type { Axle, SensorBinding, Unit, VehicleSettings, VehicleType } from "./model";
 import { listPositions } from "./positions";
 
 export const DEFAULT_AXLES: Record<VehicleType, Axle[]> = {
-  tractor: [
-    { index: 1, dual: false, limits: null },
-    { index: 2, dual: true, limits: null },
-    { index: 3, dual: true, limits: null },
-  ],
-  trailer: [
-    { index: 1, dual: true, limits: null },
-    { index: 2, dual: true, limits: null },
-  ],
+  tractor: createAxles("S-D-D"),
+  trailer: createAxles("D-D"),
 };
 
 export const NEW_VEHICLE_SETTINGS: VehicleSettings = {
@@ -35,11 +29,8 @@ export function duplicateSettings(source: VehicleSettings): VehicleSettings {
 
 /** Reports whether `axles` has the default layout of `type` and no per-axle limits. */
 export function hasDefaultAxles({ type, axles }: Pick<VehicleSettings, "type" | "axles">): boolean {
-  const defaultAxles = DEFAULT_AXLES[type];
-  return (
-    axles.length === defaultAxles.length &&
-    axles.every((axle, offset) => axle.dual === defaultAxles[offset]?.dual && !axle.limits)
-  );
+  const hasDefaultLayout = formatAxleLayout(axles) === formatAxleLayout(DEFAULT_AXLES[type]);
+  return hasDefaultLayout && axles.every((axle) => !axle.limits);
 }
 
 /** Removes rear axles, or appends dual axles with the default limits, to reach `axleCount`. */

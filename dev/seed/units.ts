@@ -1,12 +1,13 @@
+import { createAxles } from "@/domain/axleLayout";
 import { DEFAULT_LIMITS } from "@/domain/limits";
 import type { Axle, SensorMap, Unit, VehicleType } from "@/domain/model";
 import { listPositions } from "@/domain/positions";
+import { DEFAULT_AXLES } from "@/domain/vehicleSettings";
 
 import { SEED_FLEET } from "./logins";
 import type { VehicleOptions, VehicleRow } from "./vehicleRows";
 import { TRACTOR_ROWS, TRAILER_ROWS } from "./vehicleRows";
 
-const DEFAULT_LAYOUTS: Record<VehicleType, string> = { tractor: "S-D-D", trailer: "D-D" };
 const UPDATED_AT = "2026-01-05T14:00:00.000Z";
 
 // Sensors of one kit have nearby IDs. Each stride exceeds the range of the one below it.
@@ -28,7 +29,7 @@ export function getSeedUnit(unitNumber: string): Unit {
 
 function createUnit(type: VehicleType, row: VehicleRow, rowIndex: number): Unit {
   const [unitNumber, year, make, model, vin, options = {}] = row;
-  const axles = createAxles(type, options);
+  const axles = createSeedAxles(type, options);
   const sensorIdBase = SENSOR_ID_BASES[type] + rowIndex * SENSOR_ID_VEHICLE_STRIDE;
   return {
     vehicle: {
@@ -51,13 +52,10 @@ function createUnit(type: VehicleType, row: VehicleRow, rowIndex: number): Unit 
   };
 }
 
-function createAxles(type: VehicleType, options: VehicleOptions): Axle[] {
-  const { layout = DEFAULT_LAYOUTS[type], steerLimits = null } = options;
-  return layout.split("-").map((letter, offset) => ({
-    index: offset + 1,
-    dual: letter === "D",
-    limits: offset === 0 ? steerLimits : null,
-  }));
+function createSeedAxles(type: VehicleType, options: VehicleOptions): Axle[] {
+  const { layout, steerLimits = null } = options;
+  const axles = layout ? createAxles(layout) : DEFAULT_AXLES[type];
+  return axles.map((axle) => ({ ...axle, limits: axle.index === 1 ? steerLimits : null }));
 }
 
 function createSensors(axles: Axle[], sensorIdBase: number, options: VehicleOptions): SensorMap {

@@ -1,7 +1,7 @@
+import { formatAxleLayout } from "@/domain/axleLayout";
 import { DEFAULT_LIMITS } from "@/domain/limits";
 import type { Limits, VehicleSettings } from "@/domain/model";
 import { roundLimit } from "@/domain/vehicleValidation";
-import { formatAxlesCell } from "./fleetCells";
 import { COLUMN_LABELS, LIMIT_COLUMNS } from "./fleetHeader";
 
 /** Returns a message if `imported` shares only its unit number with the `stored` vehicle. */
@@ -26,7 +26,7 @@ export function listDifferingSettings(
   const labels = (["vin", "make", "model", "year"] as const)
     .filter((column) => imported[column] !== null && imported[column] !== stored[column])
     .map((column) => COLUMN_LABELS[column]);
-  if (formatAxlesCell(imported.axles) !== formatAxlesCell(stored.axles)) {
+  if (formatAxleLayout(imported.axles) !== formatAxleLayout(stored.axles)) {
     labels.push(COLUMN_LABELS.axles);
   }
   if (hasDifferingLimits(imported, stored)) labels.push("Limits");

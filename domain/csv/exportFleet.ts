@@ -1,10 +1,11 @@
+import { formatAxleLayout } from "@/domain/axleLayout";
 import { DEFAULT_LIMITS } from "@/domain/limits";
 import { formatPressureValue, formatTemperatureValue } from "@/domain/measurements";
 import type { Axle, DisplayUnits, Limits, Unit } from "@/domain/model";
 import { listAxlePositions } from "@/domain/positions";
 import { getSortKey } from "@/domain/unitNumbers";
 import { formatCsv } from "./csvText";
-import { formatAxlesCell, formatPressureCell, formatTemperatureCell } from "./fleetCells";
+import { formatPressureCell, formatTemperatureCell } from "./fleetCells";
 import { COLUMNS, formatHeader } from "./fleetHeader";
 import type { Column } from "./fleetHeader";
 
@@ -48,7 +49,7 @@ function formatRows(rows: readonly FleetRow[], displayUnits: DisplayUnits): stri
 
 function createVehicleRow({ vehicle }: Unit, displayUnits: DisplayUnits): FleetRow {
   const { unitNumber, type, vin, make, model, year } = vehicle;
-  const axles = formatAxlesCell(vehicle.axles);
+  const axles = formatAxleLayout(vehicle.axles);
   const limitCells = createLimitCells(vehicle.defaultLimits, displayUnits);
   return { unitNumber, type, axles, vin, make, model, year, ...limitCells };
 }

@@ -1,5 +1,5 @@
 import { convertFromCelsius, convertFromKpa } from "@/domain/measurements";
-import type { Axle, Position, PressureUnit, TempUnit, VehicleType } from "@/domain/model";
+import type { Position, PressureUnit, TempUnit, VehicleType } from "@/domain/model";
 import { MAX_AXLE_COUNT, MIN_AXLE_COUNT } from "@/domain/positions";
 import { parsePressure, parseTemperature, roundLimit } from "@/domain/vehicleValidation";
 
@@ -17,17 +17,6 @@ export function parseAxlesCell(text: string): string | null {
   const letters = text.toUpperCase().replace(SEPARATOR_PATTERN, "");
   if (letters.length < MIN_AXLE_COUNT || letters.length > MAX_AXLE_COUNT) return null;
   return /^[SD]+$/.test(letters) ? letters.split("").join("-") : null;
-}
-
-export function formatAxlesCell(axles: readonly Axle[]): string {
-  return axles.map((axle) => (axle.dual ? "D" : "S")).join("-");
-}
-
-/** Creates axles without limits from a result of `parseAxlesCell`. */
-export function createAxles(layout: string): Axle[] {
-  return layout
-    .split("-")
-    .map((letter, offset) => ({ index: offset + 1, dual: letter === "D", limits: null }));
 }
 
 /** Converts `text` such as "a2 lo" to "A2-L-O". Returns null if it is not a position. */

@@ -1,9 +1,9 @@
+import { formatAxleLayout } from "@/domain/axleLayout";
 import type { Unit, Vehicle, VehicleSettings } from "@/domain/model";
 import { listPositions } from "@/domain/positions";
 import { createSensorIndex, type SensorIndex } from "@/domain/sensorIndex";
 import { getUnitNumberKey } from "@/domain/unitNumbers";
 import { describeIdentityConflict, listDifferingSettings } from "./compareSettings";
-import { formatAxlesCell } from "./fleetCells";
 import type { FileVehicle, FleetFile } from "./parseFleetFile";
 import type { FileBinding } from "./readBindings";
 import { mergeRowErrors } from "./rowErrors";
@@ -101,7 +101,7 @@ function selectEmptyPositions(
     if (!storedSensorId && positions.includes(position)) return true;
     const cause = storedSensorId
       ? `already has sensor ${storedSensorId} at ${position}. Replace it on the tire map.`
-      : `has axles ${formatAxlesCell(vehicle.axles)} in your fleet, so it has no ${position}.`;
+      : `has axles ${formatAxleLayout(vehicle.axles)} in your fleet, so it has no ${position}.`;
     errors.push({ row, message: `${vehicle.unitNumber} ${cause}` });
     return false;
   });

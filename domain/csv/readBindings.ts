@@ -1,8 +1,9 @@
+import { formatAxleLayout } from "@/domain/axleLayout";
 import type { Axle, Position, SensorMap } from "@/domain/model";
 import { listPositions } from "@/domain/positions";
 import { INVALID_SENSOR_ID_MESSAGE, parseSensorId } from "@/domain/sensorIds";
 import { formatList } from "@/domain/text";
-import { formatAxlesCell, parsePositionCell } from "./fleetCells";
+import { parsePositionCell } from "./fleetCells";
 import type { RecordGroup } from "./groupRecords";
 import type { FleetRecord } from "./readFleetRecords";
 import { quoteCell } from "./rowErrors";
@@ -99,7 +100,7 @@ function readSensorId({ row, cells }: FleetRecord, errors: RowError[]): string |
 }
 
 function describeMissingPosition(position: Position, axles: readonly Axle[]): string {
-  const message = `Position ${position} does not exist on axles ${formatAxlesCell(axles)}.`;
+  const message = `Position ${position} does not exist on axles ${formatAxleLayout(axles)}.`;
   const axlePrefix = position.slice(0, position.indexOf("-"));
   const alternatives = listPositions(axles).filter((other) => other.startsWith(axlePrefix));
   if (alternatives.length === 0) return message;

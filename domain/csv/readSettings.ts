@@ -1,8 +1,9 @@
+import { createAxles } from "@/domain/axleLayout";
 import { DEFAULT_LIMITS } from "@/domain/limits";
 import type { Axle, Limits, VehicleSettings } from "@/domain/model";
 import { listAxlePositions, listPositions } from "@/domain/positions";
 import { validateLimitOrder, validateUnitNumber } from "@/domain/vehicleValidation";
-import { createAxles, formatPressureCell, parsePositionCell } from "./fleetCells";
+import { formatPressureCell, parsePositionCell } from "./fleetCells";
 import { COLUMN_LABELS, LIMIT_COLUMNS } from "./fleetHeader";
 import type { RecordGroup } from "./groupRecords";
 import type { FleetRecord } from "./readFleetRecords";

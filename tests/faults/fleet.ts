@@ -1,10 +1,10 @@
 import { getSeedUnit } from "@/dev/seed/units";
+import { createAxles } from "@/domain/axleLayout";
 
 export const POSITIONS = ["A1-L", "A1-R", "A2-L", "A2-R"];
 
 function createUnit(unitNumber, sensors) {
-  const axles = [1, 2].map((index) => ({ index, dual: false, limits: null }));
-  return { vehicle: { ...getSeedUnit(unitNumber).vehicle, axles }, sensors };
+  return { vehicle: { ...getSeedUnit(unitNumber).vehicle, axles: createAxles("S-S") }, sensors };
 }
 
 /** A small fleet with the default limits, so that random steps often affect the same tire. */

@@ -1,3 +1,4 @@
+import { createAxles } from "@/domain/axleLayout";
 import { parseFleetFile } from "@/domain/csv/parseFleetFile";
 import type { FleetFile } from "@/domain/csv/parseFleetFile";
 import { createSensorMap } from "@/domain/csv/readBindings";
@@ -27,10 +28,7 @@ export function createStoredUnit(overrides: Partial<Vehicle> = {}, sensors: Sens
     make: null,
     model: null,
     year: null,
-    axles: [
-      { index: 1, dual: false, limits: null },
-      { index: 2, dual: true, limits: null },
-    ],
+    axles: createAxles("S-D"),
     defaultLimits: { lowKpa: 620, highKpa: 830, highTempC: 75 },
     coupledBy: null,
     updatedAt: "2026-01-01T00:00:00.000Z",

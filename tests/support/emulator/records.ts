@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { createAxles } from "@/domain/axleLayout";
 import { DEFAULT_LIMITS } from "@/domain/limits";
 import type { Alarm, Axle, Coupling, Limits, RotationLog, VehicleSettings } from "@/domain/model";
 import { listPositions } from "@/domain/positions";
@@ -8,9 +9,9 @@ export const START_TIME = "2026-03-02T08:00:00.000Z";
 export const LATER_TIME = "2026-03-02T09:00:00.000Z";
 export const END_TIME = "2026-03-02T17:00:00.000Z";
 
-/** Builds the axles of a `layout` such as "S-D-D". */
+/** Builds the axles of a `layout` such as "S-D-D", each with `limits`. */
 export function buildAxles(layout: string, limits: Limits | null = null): Axle[] {
-  return layout.split("-").map((kind, index) => ({ index: index + 1, dual: kind === "D", limits }));
+  return createAxles(layout).map((axle) => ({ ...axle, limits }));
 }
 
 /** Binds C00000, C00001 and so on to the positions of `axles`. */

@@ -1,7 +1,7 @@
 import { VEHICLE_ICONS, type IconName } from "@/components/Icon";
 import type { Tone } from "@/constants/colors";
 import { getErrorMessage } from "@/constants/errorMessages";
-import { formatAxlesCell } from "@/domain/csv/fleetCells";
+import { formatAxleLayout } from "@/domain/axleLayout";
 import type { ExistingVehicle, ImportPlan, NewVehicle } from "@/domain/csv/planImport";
 import type { RowError } from "@/domain/csv/rowErrors";
 import { formatCount, formatList } from "@/domain/text";
@@ -49,7 +49,7 @@ function describeNewVehicle({ row, settings, newBindings }: NewVehicle): ImportR
     title: settings.unitNumber,
     subtitle: joinDetails(
       settings.make,
-      formatAxlesCell(settings.axles),
+      formatAxleLayout(settings.axles),
       formatCount(newBindings.length, "sensor"),
     ),
   };
