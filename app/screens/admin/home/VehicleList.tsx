@@ -8,13 +8,10 @@ import { EmptyState } from "@/components/EmptyState";
 import { SearchField } from "@/components/Form/SearchField";
 import { SegmentedControl } from "@/components/Form/SegmentedControl";
 import { NoticeStrip } from "@/components/NoticeStrip";
+import { hasMissingSensors } from "@/domain/sensorCoverage";
 import { formatVehicleAlarmCount } from "@/services/oversight/alarmCounts";
 import { searchUnits, type FleetUnit } from "@/services/fleet/FleetCache";
-import {
-  groupUnitsByType,
-  hasMissingSensors,
-  type TypeFilter,
-} from "@/services/oversight/filterUnits";
+import { groupUnitsByType, type TypeFilter } from "@/services/oversight/groupUnitsByType";
 import { MissingSensorsFilter } from "./MissingSensorsFilter";
 import { VehicleRow } from "./VehicleRow";
 

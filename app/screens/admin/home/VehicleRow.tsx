@@ -10,8 +10,8 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { SPACING } from "@/constants/spacing";
 import type { Unit } from "@/domain/model";
+import { getSensorCoverage } from "@/domain/sensorCoverage";
 import { formatTireCount, joinDetails } from "@/domain/vehicleText";
-import { getSensorCoverage } from "@/services/oversight/filterUnits";
 
 interface VehicleStatus {
   unit: Unit;

@@ -4,7 +4,7 @@ import { VEHICLE_ICONS } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import { SelectionMark } from "@/components/SelectionMark";
 import { formatUnitRole } from "@/domain/couplings";
-import { describeMissingSensors } from "@/domain/missingSensors";
+import { describeMissingSensors } from "@/domain/sensorCoverage";
 import type { Unit } from "@/domain/model";
 import { formatCount } from "@/domain/text";
 import { formatTireCount, formatYearAndMake, joinDetails } from "@/domain/vehicleText";

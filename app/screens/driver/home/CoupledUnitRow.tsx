@@ -6,7 +6,7 @@ import { VEHICLE_ICONS } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import type { Tone } from "@/constants/colors";
 import { formatUnitRole } from "@/domain/couplings";
-import { describeMissingSensors } from "@/domain/missingSensors";
+import { describeMissingSensors } from "@/domain/sensorCoverage";
 import type { Unit } from "@/domain/model";
 import type { TireSummary } from "@/domain/tireSummary";
 import { formatYearAndMake, joinDetails } from "@/domain/vehicleText";

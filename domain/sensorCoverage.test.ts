@@ -1,5 +1,5 @@
 import { getSeedUnit } from "@/dev/seed/units";
-import { describeMissingSensors } from "./missingSensors";
+import { describeMissingSensors } from "./sensorCoverage";
 
 test("returns null if every tire is bound", () => {
   expect(describeMissingSensors(getSeedUnit("T-101"))).toBeNull();
