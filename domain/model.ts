@@ -28,7 +28,7 @@ const axleSchema = z.object({
 });
 export type Axle = z.infer<typeof axleSchema>;
 
-const vehicleSettingsSchema = z.object({
+export const vehicleSettingsSchema = z.object({
   type: z.enum(["tractor", "trailer"]),
   unitNumber: z.string(),
   vin: z.string().nullable(),

@@ -1,5 +1,6 @@
 import { createAxles, formatAxleLayout } from "./axleLayout";
 import { DEFAULT_LIMITS } from "./limits";
+import { vehicleSettingsSchema } from "./model";
 import type { Axle, SensorBinding, Unit, VehicleSettings, VehicleType } from "./model";
 import { listPositions } from "./positions";
 
@@ -25,6 +26,12 @@ export type PositionedSensor = Pick<SensorBinding, "position" | "sensorId">;
 export function duplicateSettings(source: VehicleSettings): VehicleSettings {
   const { type, axles, defaultLimits } = source;
   return { ...NEW_VEHICLE_SETTINGS, type, axles, defaultLimits };
+}
+
+export function hasSameSettings(first: VehicleSettings, second: VehicleSettings): boolean {
+  // Parsing drops a vehicle's other fields and puts the keys in the schema's order.
+  const firstJson = JSON.stringify(vehicleSettingsSchema.parse(first));
+  return firstJson === JSON.stringify(vehicleSettingsSchema.parse(second));
 }
 
 /** Reports whether `axles` has the default layout of `type` and no per-axle limits. */

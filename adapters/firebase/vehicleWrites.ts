@@ -2,9 +2,10 @@ import type { DocumentData, DocumentReference } from "firebase/firestore";
 import { serverTimestamp } from "firebase/firestore";
 
 import type { SensorMap, Vehicle, VehicleSettings } from "@/domain/model";
-import { vehicleSchema } from "@/domain/model";
+import { vehicleSettingsSchema } from "@/domain/model";
 import { listPositions } from "@/domain/positions";
 import { getUnitNumberKey } from "@/domain/unitNumbers";
+import { hasSameSettings } from "@/domain/vehicleSettings";
 import { BackendError } from "@/services/ports/backendError";
 
 import { releaseSensors } from "./bindingWrites";
@@ -14,16 +15,6 @@ import { createNextVersion } from "./timestamps";
 import type { TransactionContext } from "./transactions";
 import { readDocument } from "./transactions";
 import { assertNotDeleted, readSensors, readUnit, readVehicle } from "./unitReads";
-
-// Parsing drops every other field and puts the keys in the schema's order.
-const settingsSchema = vehicleSchema.omit({
-  id: true,
-  fleetId: true,
-  coupledBy: true,
-  updatedAt: true,
-  deletedAt: true,
-  syncTimestamp: true,
-});
 
 export async function createVehicle(
   context: TransactionContext,
@@ -38,7 +29,7 @@ export async function createVehicle(
   ]);
   if (storedVehicle) {
     assertNotDeleted(storedVehicle);
-    if (hasSettings(storedVehicle, settings)) return;
+    if (hasSameSettings(storedVehicle, settings)) return;
     throw new BackendError("vehicleChanged", `Vehicle "${vehicleId}" exists with other settings`);
   }
   if (claim.exists()) throw createDuplicateError(settings);
@@ -62,7 +53,7 @@ export async function updateVehicle(
 ): Promise<void> {
   const vehicle = await readVehicle(context, vehicleId);
   assertNotDeleted(vehicle);
-  if (hasSettings(vehicle, settings)) return;
+  if (hasSameSettings(vehicle, settings)) return;
   if (vehicle.updatedAt !== expectedUpdatedAt) {
     const message = `updatedAt is ${vehicle.updatedAt}, expected ${expectedUpdatedAt}`;
     throw new BackendError("vehicleChanged", message);
@@ -127,15 +118,10 @@ function getClaimReference(
 
 function buildSettingsFields(settings: VehicleSettings): DocumentData {
   return {
-    ...settingsSchema.parse(settings),
+    ...vehicleSettingsSchema.parse(settings),
     positions: listPositions(settings.axles),
     unitNumberKey: getUnitNumberKey(settings.unitNumber),
   };
-}
-
-function hasSettings(vehicle: Vehicle, settings: VehicleSettings): boolean {
-  const storedJson = JSON.stringify(settingsSchema.parse(vehicle));
-  return storedJson === JSON.stringify(settingsSchema.parse(settings));
 }
 
 function assertNotCoupled(vehicle: Vehicle): void {

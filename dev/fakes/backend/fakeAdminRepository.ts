@@ -40,6 +40,7 @@ export function createFakeAdminRepository(
     resolveAlarm: (id) =>
       sendWrite(() => {
         const alarm = server.alarms.get(id);
+        if (alarm?.clearedAt) return;
         if (!alarm?.endedAt) throw new BackendError("notFound", `Alarm ${id} is not unresolved`);
         server.saveAlarm({ ...alarm, clearedAt: connection.getTimestamp(), resolvedBy: admin.id });
       }),

@@ -1,6 +1,7 @@
 import { getAlarmStatus } from "@/domain/alarmStatus";
 import { listVehicleIds } from "@/domain/couplings";
 import type { Alarm, Coupling, RotationLog, User } from "@/domain/model";
+import { listPositions } from "@/domain/positions";
 import { applyRotation, canApplyRotation } from "@/domain/rotations";
 import { BackendError } from "@/services/ports/backendError";
 import type { DriverRepository } from "@/services/ports/driverRepository";
@@ -14,7 +15,11 @@ function openCoupling(server: FakeServer, coupling: Coupling, previousId: string
     throw new BackendError("couplingSuperseded", `Coupling ${previous.id} is newer`);
   }
   for (const vehicleId of listVehicleIds(coupling)) {
-    const { coupledBy } = server.getActiveUnit(vehicleId).vehicle;
+    const { coupledBy, type } = server.getActiveUnit(vehicleId).vehicle;
+    const expectedType = vehicleId === coupling.tractorId ? "tractor" : "trailer";
+    if (type !== expectedType) {
+      throw new BackendError("notFound", `Vehicle ${vehicleId} is not a ${expectedType}`);
+    }
     if (coupledBy && coupledBy !== coupling.driverId) {
       throw new BackendError("couplingConflict", `Vehicle ${vehicleId} is held by ${coupledBy}`);
     }
@@ -41,7 +46,8 @@ function saveRotation(server: FakeServer, rotation: RotationLog): void {
   if (vehicle.coupledBy !== rotation.by) {
     throw new BackendError("permissionDenied", `Driver ${rotation.by} does not hold ${vehicle.id}`);
   }
-  if (!canApplyRotation(sensors, rotation)) {
+  const hasPosition = listPositions(vehicle.axles).includes(rotation.toPosition);
+  if (!hasPosition || !canApplyRotation(sensors, rotation)) {
     throw new BackendError("rotationConflict", `Rotation ${rotation.id} expects other sensors`);
   }
   server.rotations.set(rotation.id, rotation);

@@ -1,6 +1,7 @@
 import type { User, VehicleSettings } from "@/domain/model";
 import { listPositions } from "@/domain/positions";
 import { getUnitNumberKey } from "@/domain/unitNumbers";
+import { hasSameSettings } from "@/domain/vehicleSettings";
 import type { BindingChange } from "@/services/ports/adminRepository";
 import { BackendError } from "@/services/ports/backendError";
 import type { FakeServer } from "./FakeServer";
@@ -30,9 +31,10 @@ export function createVehicle(
   id: string,
   settings: VehicleSettings,
 ): void {
-  const stored = server.units.get(id)?.vehicle;
-  if (stored && JSON.stringify(stored) === JSON.stringify({ ...stored, ...settings })) return;
-  if (stored) throw new BackendError("vehicleChanged", `Vehicle ${id} has other settings`);
+  if (server.units.has(id)) {
+    if (hasSameSettings(server.getActiveUnit(id).vehicle, settings)) return;
+    throw new BackendError("vehicleChanged", `Vehicle ${id} has other settings`);
+  }
   assertUnitNumberIsFree(server, id, settings.unitNumber);
   const state = {
     coupledBy: null,
@@ -50,6 +52,7 @@ export function updateVehicle(
   expectedUpdatedAt: string,
 ): void {
   const { vehicle, sensors } = server.getActiveUnit(id);
+  if (hasSameSettings(vehicle, settings)) return;
   if (vehicle.updatedAt !== expectedUpdatedAt) {
     throw new BackendError("vehicleChanged", `Vehicle ${id} has updatedAt ${vehicle.updatedAt}`);
   }
@@ -71,13 +74,11 @@ export function deleteVehicle(server: FakeServer, id: string, deletedAt: string)
 
 export function changeBinding(server: FakeServer, change: BindingChange): void {
   const { vehicleId, position, sensorId } = change;
-  const { vehicle, sensors } = server.getActiveUnit(vehicleId);
+  const { sensors } = server.getUnit(vehicleId);
   const { [position]: boundSensorId = null, ...otherSensors } = sensors;
   if (boundSensorId === sensorId) return;
-  if (
-    boundSensorId !== change.expectedSensorId ||
-    !listPositions(vehicle.axles).includes(position)
-  ) {
+  const positions = listPositions(server.getActiveUnit(vehicleId).vehicle.axles);
+  if (boundSensorId !== change.expectedSensorId || !positions.includes(position)) {
     throw new BackendError("vehicleChanged", `Position ${position} of ${vehicleId} has changed`);
   }
   if (sensorId) assertSensorIsFree(server, sensorId);
