@@ -19,7 +19,9 @@ const nodeProject = {
   ...sharedConfig,
   displayName: "node",
   testEnvironment: "node",
-  testMatch: ["<rootDir>/{domain,services,constants,dev,functions/src,tests}/**/*.test.ts"],
+  testMatch: [
+    "<rootDir>/{domain,services,adapters/firebase,constants,dev,functions/src,tests}/**/*.test.ts",
+  ],
 };
 
 function createPhoneProject(platform) {

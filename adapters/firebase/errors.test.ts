@@ -1,6 +1,6 @@
 import { FirebaseError } from "firebase/app";
 
-import { convertError } from "@/adapters/firebase/errors";
+import { convertError } from "./errors";
 
 it.each([
   ["unavailable", "unavailable"],
