@@ -1,4 +1,4 @@
-export type SerialQueue = <Result>(operation: () => Promise<Result>) => Promise<Result>;
+type SerialQueue = <Result>(operation: () => Promise<Result>) => Promise<Result>;
 
 /** Runs operations one at a time, in call order. A rejection reaches only its own caller. */
 export function createSerialQueue(): SerialQueue {

@@ -13,7 +13,7 @@ import { isVinFormatValid, normalizeVin } from "./vin";
 
 // Each validate function returns a message for the user, or null if its input is valid.
 
-export const MAX_MAKE_MODEL_LENGTH = 40;
+const MAX_MAKE_MODEL_LENGTH = 40;
 
 const YEAR_RANGE = { min: 1900, max: 2100 };
 const LOW_TO_COLD_RATIO = 0.9;

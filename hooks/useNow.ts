@@ -32,5 +32,5 @@ export function useNow(intervalMs: number): number {
 
 /** Returns the wall time, updated once a minute, for formatting the times of records. */
 export function useWallTime(): number {
-  return useServices().scheduler.toWallTime(useNow(60_000));
+  return useServices().scheduler.convertToWallTime(useNow(60_000));
 }

@@ -13,7 +13,7 @@ import { createFleetRepository } from "./createFleetRepository";
 import { createUserRepository } from "./createUserRepository";
 import { runRequest } from "./errors";
 
-export interface FirebaseBackendOptions {
+interface FirebaseBackendOptions {
   auth: Auth;
   firestore: Firestore;
   functions: Functions;

@@ -31,16 +31,18 @@ export class SimulatedClock implements Clock {
   async advanceTime(durationMs: number): Promise<void> {
     const endTime = this.time + durationMs;
     await flushPromises();
-    for (let timeout = this.findNext(endTime); timeout; timeout = this.findNext(endTime)) {
+    let timeout = this.findNextTimeout(endTime);
+    while (timeout) {
       this.timeouts.delete(timeout);
       this.time = timeout.time;
       timeout.callback();
       await flushPromises();
+      timeout = this.findNextTimeout(endTime);
     }
     this.time = endTime;
   }
 
-  private findNext(endTime: number): Timeout | undefined {
+  private findNextTimeout(endTime: number): Timeout | undefined {
     let next: Timeout | undefined;
     for (const timeout of this.timeouts) {
       if (timeout.time <= endTime && timeout.time < (next?.time ?? Infinity)) next = timeout;

@@ -15,7 +15,7 @@ import type { Backend } from "@/services/ports/backend";
 
 export const START_TIME = Date.parse("2027-03-01T14:00:00.000Z");
 
-export interface HarnessOptions {
+interface HarnessOptions {
   /** The fleet of a new server. Defaults to the seed fleet. */
   units?: readonly Unit[];
   /** An existing server, for a second phone. */

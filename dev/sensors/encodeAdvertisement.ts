@@ -26,7 +26,7 @@ const FORMATS = {
   "fobo-0126": { encodePayload: encodeFobo0126, serviceUuid: FOBO_SERVICE_UUID },
 };
 
-export type SensorFormat = keyof typeof FORMATS;
+type SensorFormat = keyof typeof FORMATS;
 
 interface EncodeOptions {
   format?: SensorFormat;

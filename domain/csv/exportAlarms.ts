@@ -18,7 +18,7 @@ const HEADER = [
   "Cleared (UTC)",
 ];
 
-export interface AlarmExportContext {
+interface AlarmExportContext {
   /** Includes deleted vehicles, because their alarms remain. */
   vehicles: readonly Pick<Vehicle, "id" | "unitNumber">[];
   users: readonly Pick<User, "id" | "displayName">[];

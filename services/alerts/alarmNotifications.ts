@@ -13,12 +13,8 @@ export function connectAlarmNotifications(
   alarms: AlarmTracker,
   announcer: AlarmAnnouncer,
 ): void {
-  const {
-    adapters: { notifier },
-    device,
-    prefs,
-    scope,
-  } = context;
+  const { device, prefs, scope } = context;
+  const { notifier } = context.adapters;
 
   // A repeat posts again under the same ID, because background audio can fail without an error.
   announcer.announcements.subscribe((alarm) => {

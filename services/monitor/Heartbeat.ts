@@ -11,8 +11,8 @@ const WATCHDOG_NOTIFICATION_ID = "monitoring-watchdog";
 export type HeartbeatState = Pick<Checkpoint, "heartbeatAt" | "outageMs">;
 
 /**
- * Detects that the system suspended or killed the app. Each beat postpones a scheduled
- * notification, and a gap between two beats becomes `outageMs`.
+ * Detects that the system suspended or killed the app. Each heartbeat postpones a scheduled
+ * notification, and a gap between two heartbeats becomes `outageMs`.
  */
 export class Heartbeat {
   readonly store: StoreApi<HeartbeatState>;
@@ -24,14 +24,14 @@ export class Heartbeat {
   ) {
     this.store = createStore(() => ({ heartbeatAt, outageMs }));
     this.timer = context.scope.createTimer(() => {
-      this.recordBeat();
+      this.recordHeartbeat();
       // No event reports that location services were switched off.
       void context.permissions.refreshReport();
     });
   }
 
   start(): void {
-    this.recordBeat();
+    this.recordHeartbeat();
   }
 
   stop(): void {
@@ -44,7 +44,7 @@ export class Heartbeat {
     this.store.setState({ outageMs: null });
   }
 
-  private recordBeat(): void {
+  private recordHeartbeat(): void {
     const now = this.context.scheduler.getTime();
     const { heartbeatAt, outageMs } = this.store.getState();
     const gapMs = now - (heartbeatAt ?? now);

@@ -20,7 +20,7 @@ interface MonitoredSensor {
   isForegroundOnly: boolean;
 }
 
-type SensorIndex = Map<string, MonitoredSensor>;
+type MonitoredSensors = Map<string, MonitoredSensor>;
 
 export interface MonitorProgress {
   readings: readonly Reading[];
@@ -50,7 +50,7 @@ export class TireMonitor {
   private readonly advisories = new AdvisoryTracker();
   private readonly backgroundUuids: ReadonlySet<string>;
   private readonly staleTimer: Timer;
-  private sensors: SensorIndex = new Map();
+  private sensors: MonitoredSensors = new Map();
   private couplingId = "";
 
   constructor(
@@ -101,7 +101,7 @@ export class TireMonitor {
     return [...this.sensors.values()].flatMap(({ history }) => history.getLatestReading() ?? []);
   }
 
-  private indexSensors(units: readonly Unit[], previousSensors: SensorIndex): void {
+  private indexSensors(units: readonly Unit[], previousSensors: MonitoredSensors): void {
     const now = this.context.scheduler.getTime();
     this.sensors = new Map();
     for (const tire of listTiresInSyncOrder(units)) {
@@ -131,7 +131,7 @@ export class TireMonitor {
    * Alerts for a current reading that changed limits have made abnormal. A rotated tire waits for
    * its next packet, because its pressure is usually adjusted during the move.
    */
-  private applyChangedLimits(previousSensors: SensorIndex): void {
+  private applyChangedLimits(previousSensors: MonitoredSensors): void {
     const now = this.context.scheduler.getTime();
     for (const { sensorId, tire, history } of this.sensors.values()) {
       const previousTire = previousSensors.get(sensorId)?.tire;

@@ -21,7 +21,7 @@ export function writeCheckpoint(
   const savedAt = scheduler.getTime();
   localStore.writeItem(getDriverStorage(user).checkpoint, {
     savedAt,
-    savedAtWallTime: scheduler.toWallTime(savedAt),
+    savedAtWallTime: scheduler.convertToWallTime(savedAt),
     heartbeatAt: state.heartbeatAt,
     outageMs: state.outageMs,
     readings: [...state.readings],
@@ -43,7 +43,7 @@ export async function readCheckpoint({
   const checkpoint = await localStore.readItem(getDriverStorage(user).checkpoint);
   if (!checkpoint) return EMPTY_STATE;
   const now = scheduler.getTime();
-  const ageMs = Math.max(scheduler.toWallTime(now) - checkpoint.savedAtWallTime, 0);
+  const ageMs = Math.max(scheduler.convertToWallTime(now) - checkpoint.savedAtWallTime, 0);
   const offsetMs = now - ageMs - checkpoint.savedAt;
   const shiftReading = (reading: Reading): Reading => ({ ...reading, at: reading.at + offsetMs });
   return {

@@ -16,7 +16,7 @@ function startTimer(delayMs, callback = jest.fn()) {
   return { timer, callback };
 }
 
-function processAfter(durationMs) {
+function processDeadlinesAfter(durationMs) {
   wallTime += durationMs;
   scheduler.processDeadlines();
 }
@@ -26,22 +26,22 @@ it.each([
   [1000, 1],
 ])("after %i ms has run a 1000 ms timer %i times", (durationMs, callCount) => {
   const { callback } = startTimer(1000);
-  processAfter(durationMs);
-  processAfter(0);
+  processDeadlinesAfter(durationMs);
+  processDeadlinesAfter(0);
   expect(callback).toHaveBeenCalledTimes(callCount);
 });
 
 it("does not run a cancelled timer", () => {
   const { timer, callback } = startTimer(1000);
   timer.cancel();
-  processAfter(1000);
+  processDeadlinesAfter(1000);
   expect(callback).not.toHaveBeenCalled();
 });
 
 it("replaces the deadline of a restarted timer", () => {
   const { timer, callback } = startTimer(1000);
   timer.start(5000);
-  processAfter(4999);
+  processDeadlinesAfter(4999);
   expect(callback).not.toHaveBeenCalled();
 });
 
@@ -50,19 +50,19 @@ it("runs the remaining timers after a callback throws", () => {
     throw new Error("Callback failure");
   });
   const { callback } = startTimer(1000);
-  processAfter(1000);
+  processDeadlinesAfter(1000);
   expect(callback).toHaveBeenCalledTimes(1);
 });
 
 it("does not postpone a deadline when the wall clock is set back", () => {
   const { callback } = startTimer(1000);
-  processAfter(-500_000);
-  processAfter(1000);
+  processDeadlinesAfter(-500_000);
+  processDeadlinesAfter(1000);
   expect(callback).toHaveBeenCalledTimes(1);
 });
 
 it("rejects a request with unavailable after its timeout", async () => {
   const request = scheduler.applyTimeout(new Promise(() => undefined));
-  processAfter(10_000);
+  processDeadlinesAfter(10_000);
   await expect(request).rejects.toMatchObject({ code: "unavailable" });
 });

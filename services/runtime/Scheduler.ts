@@ -39,7 +39,7 @@ export class Scheduler {
   }
 
   /** Converts a `getTime` value, such as `Reading.at`, to the phone's wall clock. */
-  toWallTime(time: number): number {
+  convertToWallTime(time: number): number {
     return time - this.wallClockOffsetMs;
   }
 

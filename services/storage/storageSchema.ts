@@ -96,7 +96,7 @@ export function getFleetStorage(fleetId: string): FleetStorage {
   };
 }
 
-export interface DriverStorage {
+interface DriverStorage {
   coupling: StoredItem<CouplingState>;
   checkpoint: StoredItem<Checkpoint>;
   queue: StoredCollection<QueueEntry>;

@@ -67,7 +67,7 @@ export class SyncQueue {
    */
   async sendAfterQueue(sendRequest: () => Promise<void>): Promise<void> {
     let unsubscribe: Unsubscribe | undefined;
-    const idle = new Promise<void>((resolve) => {
+    const idlePromise = new Promise<void>((resolve) => {
       if (this.isIdle()) return resolve();
       unsubscribe = this.store.subscribe(() => {
         if (this.isIdle()) resolve();
@@ -75,7 +75,7 @@ export class SyncQueue {
       this.resumeSync();
     });
     try {
-      await this.context.scheduler.applyTimeout(idle.then(sendRequest));
+      await this.context.scheduler.applyTimeout(idlePromise.then(sendRequest));
     } finally {
       unsubscribe?.();
     }

@@ -13,7 +13,7 @@ const RENDER_DELAY_MS = 100;
 const UNREADABLE_FILE_MESSAGE =
   "This file could not be opened. Save a copy on your phone and choose that.";
 
-export type ImportState =
+type ImportState =
   | { step: "idle" }
   | { step: "checking" }
   | { step: "fileRefused"; message: string }

@@ -69,7 +69,7 @@ export class ImportRun {
 
   private async runWorker(): Promise<void> {
     try {
-      for (let task = this.takeTask(); task; task = this.takeTask()) {
+      for (let task = this.dequeueTask(); task; task = this.dequeueTask()) {
         if ("vehicle" in task) await this.addSensors(task.vehicle.id, task.newBindings);
         else await this.addVehicle(task);
         this.increaseCount("finishedTaskCount", 1);
@@ -80,7 +80,7 @@ export class ImportRun {
     }
   }
 
-  private takeTask(): ImportTask | undefined {
+  private dequeueTask(): ImportTask | undefined {
     const { isStopRequested, interruptionCode } = this.store.getState();
     if (isStopRequested || interruptionCode || !this.context.scope.isActive()) return undefined;
     return this.pendingTasks.shift();

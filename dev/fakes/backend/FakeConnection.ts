@@ -8,7 +8,7 @@ import type { FakeServer } from "./FakeServer";
  * "unresponsive" holds requests, which commit late when the link recovers.
  * "replyLoss" commits requests but never answers.
  */
-export type LinkFault = "none" | "unresponsive" | "replyLoss";
+type LinkFault = "none" | "unresponsive" | "replyLoss";
 
 /** One phone's link to a `FakeServer`. */
 export class FakeConnection {

@@ -24,7 +24,7 @@ function ReadingColumns({ reading, limits }: { reading: Reading; limits: Limits 
   return (
     <>
       <Text variant="detail" color="textSecondary" isTabular style={styles.time}>
-        {format(scheduler.toWallTime(reading.at), "pp")}
+        {format(scheduler.convertToWallTime(reading.at), "pp")}
       </Text>
       <Text
         variant="detail"
