@@ -29,9 +29,13 @@ it("searches without regard to case, spaces and hyphens", () => {
   expect(searchUnitNumbers("tr 53")).toEqual(["TR-5307", "TR-5312", "TR-5329"]);
 });
 
-it("keeps a deleted unit for look-up but does not list it", async () => {
+it("does not list a deleted unit", async () => {
   await editUnit("t-102", { deletedAt: "2027-03-01T14:00:00.000Z" }, {});
   expect(searchUnitNumbers("T-102")).toEqual([]);
+});
+
+it("keeps a deleted unit for look-up", async () => {
+  await editUnit("t-102", { deletedAt: "2027-03-01T14:00:00.000Z" }, {});
   expect(fleet.getUnit("t-102").vehicle.unitNumber).toBe("T-102");
 });
 

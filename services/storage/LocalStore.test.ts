@@ -48,9 +48,13 @@ describe("corrupt storage", () => {
 describe("full storage", () => {
   beforeEach(() => app.updatePhone({ storageFault: "full" }));
 
-  it("does not stop alerts or uploads", async () => {
+  it("does not stop alerts", async () => {
     await app.raiseAlarm();
     expect(app.listSpokenLines()).toHaveLength(1);
+  });
+
+  it("does not stop uploads", async () => {
+    await app.raiseAlarm();
     expect(app.listServerAlarms()).toHaveLength(1);
   });
 
@@ -85,9 +89,13 @@ describe("storage that is unreadable at launch", () => {
     await app.clock.advanceTime(6000);
   });
 
-  it("does not stop alerts or uploads", async () => {
+  it("does not stop alerts", async () => {
     await app.raiseAlarm("A1-L");
     expect(app.listSpokenLines().at(-1)).toBe("Tractor, axle one, left: low pressure, 86 psi");
+  });
+
+  it("does not stop uploads", async () => {
+    await app.raiseAlarm("A1-L");
     expect(app.listServerAlarms()).toMatchObject([{ position: "A1-L" }]);
   });
 
