@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { PickerRow } from "@/components/Form/PickerRow";
 import { ListGroup } from "@/components/ListGroup";
@@ -18,6 +18,14 @@ const AXLE_COUNT_OPTIONS = Array.from(
 export function AxleFields(): ReactNode {
   const { field } = useController<VehicleValues, "axles">({ name: "axles" });
   const { value: axles, onChange } = field;
+  // Includes removed axles, so that raising the count again restores their tires and limits.
+  const [cachedAxles, setCachedAxles] = useState<Axle[]>([]);
+
+  function changeAxleCount(axleCount: number): void {
+    const allAxles = [...axles, ...cachedAxles.slice(axles.length)];
+    setCachedAxles(allAxles);
+    onChange(resizeAxles(allAxles, axleCount));
+  }
 
   function replaceAxle(changedAxle: Axle): void {
     onChange(axles.map((axle) => (axle.index === changedAxle.index ? changedAxle : axle)));
@@ -31,7 +39,7 @@ export function AxleFields(): ReactNode {
           label="Axles"
           options={AXLE_COUNT_OPTIONS}
           value={axles.length}
-          onChange={(axleCount) => onChange(resizeAxles(axles, axleCount))}
+          onChange={changeAxleCount}
         />
         {axles.map((axle) => (
           <AxleRow key={axle.index} axle={axle} onChange={replaceAxle} />

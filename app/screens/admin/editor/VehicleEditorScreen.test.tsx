@@ -138,6 +138,19 @@ describe("a stored vehicle", () => {
     expect(screen.getByLabelText("Axle 1, Default limits")).toBeVisible();
   });
 
+  test("a removed axle keeps its tires and limits when it is added again", async () => {
+    selectPickerValue("Axles", 4);
+    await pressControl("Axle 4 single", "radio");
+    await pressControl("Axle 4, Default limits");
+    await fillField("Axle 4 low pressure", "100");
+    await pressControl("Use these limits");
+
+    for (const axleCount of [3, 2, 3, 4]) selectPickerValue("Axles", axleCount);
+
+    expect(screen.getByRole("radio", { name: "Axle 4 single" })).toBeChecked();
+    expect(screen.getByLabelText("Axle 4, 100 to 120 psi")).toBeVisible();
+  });
+
   test("closing edited axle limits prompts, and can keep the text", async () => {
     await pressControl("Axle 1, Default limits");
     await fillField("Axle 1 low pressure", "100");
