@@ -68,8 +68,9 @@ function hasWorsened(alarm: OpenAlarm, reason: AlarmReason, reading: Reading): b
   if (!alarm.pastReasons.includes(reason)) return true;
   const { kpa, tempC, peakKpa } = alarm.baseline;
   if (reason === "temp") return reachesThreshold(reading.tempC - tempC, ESCALATION_TEMPERATURE_C);
-  if (reason === "high")
+  if (reason === "high") {
     return reachesThreshold(reading.kpa - kpa, kpa * ESCALATION_PRESSURE_RATIO);
+  }
   const thresholdKpa = Math.max(peakKpa * ESCALATION_PRESSURE_RATIO, ESCALATION_MIN_DROP_KPA);
   return reachesThreshold(peakKpa - reading.kpa, thresholdKpa);
 }

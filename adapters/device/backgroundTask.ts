@@ -41,8 +41,9 @@ export function createBackgroundTask(logger: Logger): BackgroundTask {
     for (const listener of listeners) listener();
     // In the background, Android runs JavaScript timers only while this callback is pending, and
     // the Firestore SDK needs them to send writes and deliver snapshots.
-    if (Platform.OS === "android")
+    if (Platform.OS === "android") {
       await new Promise((resolve) => setTimeout(resolve, TIMER_WINDOW_MS));
+    }
   });
 
   async function stopUpdates(): Promise<void> {

@@ -35,8 +35,9 @@ async function planBindingQueries(context: FleetContext, vehicleIds: string[]): 
     const sortedIds = [...vehicleIds].sort();
     const range = { firstId: sortedIds[0] ?? "", lastId: sortedIds.at(-1) ?? "" };
     const { count } = (await getCountFromServer(buildVehicleRangeQuery(context, range))).data();
-    if (vehicleIds.length >= count * MIN_RANGE_COVERAGE)
+    if (vehicleIds.length >= count * MIN_RANGE_COVERAGE) {
       return [buildBindingRangeQuery(context, range)];
+    }
   }
   return chunks.map((chunk) => buildBindingsQuery(context, chunk));
 }

@@ -98,8 +98,9 @@ export class CouplingReconciler {
     const { couplingStore, fleetSync, repository, scheduler } = this.context;
     const stateBeforeRead = couplingStore.getState();
     const coupling = await scheduler.applyTimeout(repository.getOpenCoupling());
-    if (coupling)
+    if (coupling) {
       await Promise.all(listVehicleIds(coupling).map((id) => fleetSync.refreshUnit(id)));
+    }
     if (couplingStore.getState() !== stateBeforeRead) this.isCheckRequested = true;
     else if (this.isSettled()) this.applyServerCoupling(coupling);
   }
@@ -115,8 +116,9 @@ export class CouplingReconciler {
         previousCouplingId: null,
       });
     } else if (coupling) {
-      if (current && current.coupling.id !== coupling.id)
+      if (current && current.coupling.id !== coupling.id) {
         announceNotice(this.context, REPLACEMENT_NOTICE);
+      }
       const units = resolveUnits(this.context, coupling);
       couplingStore.setState({
         current: { coupling, status: "confirmed", rejectionReason: null, units },

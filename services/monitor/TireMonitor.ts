@@ -135,8 +135,9 @@ export class TireMonitor {
     const now = this.context.scheduler.getTime();
     for (const { sensorId, tire, history } of this.sensors.values()) {
       const previousTire = previousSensors.get(sensorId)?.tire;
-      if (previousTire?.position !== tire.position || shallow(previousTire.limits, tire.limits))
+      if (previousTire?.position !== tire.position || shallow(previousTire.limits, tire.limits)) {
         continue;
+      }
       const reading = history.getLatestReading();
       if (reading && evaluateTireState(reading, tire.limits, now).state === "alarm") {
         this.alarms.reapplyReading(tire, reading, this.couplingId);

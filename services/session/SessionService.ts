@@ -71,9 +71,11 @@ export class SessionService {
   private handleAuthChange(userId: string | null): void {
     this.stopProfileWatcher?.();
     const { user } = this.store.getState();
-    if (user?.role === "admin" && !userId) this.endSession(null);
-    else if (user)
+    if (user?.role === "admin" && !userId) {
+      this.endSession(null);
+    } else if (user) {
       this.store.setState({ authStatus: user.id === userId ? "confirmed" : "expired" });
+    }
     if (!userId) return;
     this.stopProfileWatcher = watchWithRetry<User | null>(this.core, {
       name: "profile",

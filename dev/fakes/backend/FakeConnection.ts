@@ -46,13 +46,14 @@ export class FakeConnection {
     }
     const isReplyLost = this.fault === "replyLoss";
     const arrival = new Promise<void>((resolve) => {
-      if (this.fault === "unresponsive" || this.heldRequests.length > 0)
+      if (this.fault === "unresponsive" || this.heldRequests.length > 0) {
         this.heldRequests.push(resolve);
-      else resolve();
+      } else resolve();
     });
     const reply = arrival.then(handleRequest);
-    if (isReplyLost)
+    if (isReplyLost) {
       return Promise.allSettled([reply]).then(() => new Promise<Result>(() => undefined));
+    }
     return this.phone.process.bindPromise(reply);
   }
 

@@ -36,8 +36,9 @@ export class FakeServer {
 
   getActiveUnit(vehicleId: string): Unit {
     const unit = this.getUnit(vehicleId);
-    if (unit.vehicle.deletedAt)
+    if (unit.vehicle.deletedAt) {
       throw new BackendError("notFound", `Vehicle ${vehicleId} is deleted`);
+    }
     return unit;
   }
 

@@ -12,8 +12,9 @@ export function SensorFaultControls({ sensor }: { sensor: SimulatedSensor }): Re
   function overrideValue(field: keyof typeof VALUE_RANGES, text: string): string | void {
     const { min, max } = VALUE_RANGES[field];
     const value = parseDecimal(text);
-    if (value === null || value < min || value > max)
+    if (value === null || value < min || value > max) {
       return `Enter a number from ${min} to ${max}.`;
+    }
     sensor.overrideValues({ [field]: value });
   }
 

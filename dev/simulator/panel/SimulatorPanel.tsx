@@ -18,8 +18,9 @@ interface SimulatorPanelProps {
 
 function RoleControls({ simulator, onClose }: SimulatorPanelProps): ReactNode {
   const { userServices } = useStore(simulator.services.store);
-  if (!userServices)
+  if (!userServices) {
     return <LoginControls session={simulator.services.session} onSignIn={onClose} />;
+  }
   if (userServices.role === "admin") return <SensorSetupControls simulator={simulator} />;
   return <TireControls driver={userServices} sensors={simulator.sensors} />;
 }
