@@ -1,7 +1,19 @@
 import type { Advisory } from "./advisory";
+import {
+  getDecayedRise,
+  INITIAL_EXCESS_RISE,
+  updateExcessRise,
+  type ExcessRise,
+} from "./excessRise";
 import { computeMedian } from "./median";
 import { detectPressureLoss } from "./pressureLoss";
 import { measurePressureWindows, type PeerHistories, type PressureWindow } from "./pressureWindows";
+import {
+  getNoiseKpa,
+  INITIAL_SENSOR_NOISE,
+  updateSensorNoise,
+  type SensorNoise,
+} from "./sensorNoise";
 import { getTemperatureGain, updateWarmUp, type WarmUp } from "./temperatureGain";
 import type { Sample, TireHistory } from "./tireHistory";
 
@@ -11,20 +23,29 @@ const STABLE_TIMEOUT_MS = 90 * 60_000;
 const MIN_REFILL_RISE = 0.03;
 const WARM_UP_SAFETY_FACTOR = 2;
 const MAX_PEER_AGE_MINUTES = 3;
+/** The first tire to show abrupt cooling can look like a leak, but must still explain its peers. */
+const LEAK_CONFIRMATION_MS = 5 * 60_000;
 
 export interface LeakState {
   advisory: Advisory | null;
+  /** When `advisory` started. */
+  startedAt: number;
   lastDetectedAt: number;
   /** The sample at the last refill or alarm. Earlier pressures are not compared. */
   earliestStart: Sample | null;
   warmUp: WarmUp;
+  noise: SensorNoise;
+  excessRise: ExcessRise;
 }
 
 export const INITIAL_LEAK_STATE: LeakState = {
   advisory: null,
+  startedAt: -Infinity,
   lastDetectedAt: -Infinity,
   earliestStart: null,
   warmUp: { pressureRise: 0, temperatureRise: 0 },
+  noise: INITIAL_SENSOR_NOISE,
+  excessRise: INITIAL_EXCESS_RISE,
 };
 
 /** Starts, continues or ends the `pressureLoss` advisory after the latest reading of `tire`. */
@@ -34,22 +55,37 @@ export function updateLeakState(
   peers: PeerHistories,
   isInAlarm: boolean,
 ): LeakState {
-  const { lastDetectedAt, earliestStart } = state;
   const now = tire.latest.at;
   const warmUp = updateWarmUp(state.warmUp, tire);
   const gain = getTemperatureGain(warmUp);
-  const windows = measurePressureWindows(tire, peers, gain, earliestStart);
-  const shouldReset = state.advisory ? windows.some(isRefill) : isInAlarm;
-  if (shouldReset) {
+  const windows = measurePressureWindows(tire, peers, gain, state.earliestStart);
+  if (Object.values(windows).some(isRefill) || (isInAlarm && !state.advisory)) {
     // Starting from the lower value prevents the smoothing lag from appearing as a drop.
     const lowerSample = tire.latest.kpa < tire.smoothed.kpa ? tire.latest : tire.smoothed;
-    return { ...INITIAL_LEAK_STATE, warmUp, earliestStart: lowerSample };
+    return { ...state, advisory: null, warmUp, earliestStart: lowerSample };
   }
 
-  const advisory = detectPressureLoss(tire.latest, windows, getPeerAgeMinutes(peers, now));
-  if (advisory) return { advisory, lastDetectedAt: now, earliestStart, warmUp };
+  const advisory = detectPressureLoss(tire.latest, windows, {
+    noiseKpa: getNoiseKpa(state.noise),
+    excessRise: getDecayedRise(state.excessRise, now),
+    peerAgeMinutes: getPeerAgeMinutes(peers, now),
+  });
+  const lastDetectedAt = advisory ? now : state.lastDetectedAt;
   const isStable = now - lastDetectedAt >= STABLE_TIMEOUT_MS;
-  return { advisory: isStable ? null : state.advisory, lastDetectedAt, earliestStart, warmUp };
+  return {
+    advisory: isStable ? null : (advisory ?? state.advisory),
+    startedAt: state.advisory ? state.startedAt : now,
+    lastDetectedAt,
+    earliestStart: state.earliestStart,
+    warmUp,
+    noise: updateSensorNoise(state.noise, tire.latest),
+    excessRise: updateExcessRise(state.excessRise, windows[20], now),
+  };
+}
+
+/** Returns whether the tire's pressure drop must be excluded from its peers' cooling estimates. */
+export function isConfirmedLeak({ advisory, startedAt }: LeakState, now: number): boolean {
+  return advisory !== null && now - startedAt >= LEAK_CONFIRMATION_MS;
 }
 
 function isRefill({ drop, thermalDrop, axleDrop }: PressureWindow): boolean {

@@ -1,53 +1,56 @@
 import type { Advisory } from "./advisory";
 import { ATMOSPHERIC_KPA, getPressureDrop } from "./gasLaw";
-import type { PressureWindow } from "./pressureWindows";
+import type { PressureWindow, PressureWindows } from "./pressureWindows";
 import type { Sample } from "./tireHistory";
 
 // Drops and margins are fractions of absolute pressure: 0.01 is about 1.2 psi in a truck tire.
-const NOISE_MARGIN = 0.0137;
-/** Sensor noise does not shrink with the pressure, so a low-pressure tire needs a floor. */
-const MIN_NOISE_MARGIN_KPA = 10;
-const MARGIN_PER_COOLING_DROP = 0.65;
-const MARGIN_PER_WARM_UP_RISE = 0.3;
+const BASE_MARGIN = 0.011;
+const NOISE_STANDARD_DEVIATIONS = 3.7;
+const MARGIN_PER_THERMAL_CHANGE = 0.3;
 /** The fastest that tires cool, which peers that have not reported since cannot show. */
-const MARGIN_PER_PEER_AGE_MINUTE = 0.008;
-const FAST_LEAK_DROP_KPA = 20;
+const MARGIN_PER_PEER_AGE_MINUTE = 0.007;
+/** 3 psi, less the noise that smoothing removed from the window's start. */
+const FAST_LEAK_DROP_KPA = 18;
+const FAST_LEAK_MARGIN = 0.012;
+const FAST_LEAK_COOLING_FACTOR = 1.5;
 
-/**
- * Reports a leak if, in any of `windows` (shortest first), the pressure has dropped by a margin
- * more than cooling explains. The margin grows while temperatures change, and with
- * `peerAgeMinutes`, the age of the newest readings from other tires.
- */
+/** What can make a sealed tire drop by more than the cooling estimate. */
+interface ErrorSources {
+  /** The standard deviation of the sensor's readings. */
+  noiseKpa: number;
+  /** The tire's recent rise beyond that of its axle, as a fraction. */
+  excessRise: number;
+  /** The age of the newest readings from other tires. */
+  peerAgeMinutes: number;
+}
+
+/** Reports a leak if, in any of `windows`, the drop exceeds the cooling estimate by a margin. */
 export function detectPressureLoss(
   reading: Sample,
-  windows: readonly PressureWindow[],
-  peerAgeMinutes: number,
+  windows: PressureWindows,
+  { noiseKpa, excessRise, peerAgeMinutes }: ErrorSources,
 ): Advisory | null {
-  const noiseMargin = Math.max(
-    NOISE_MARGIN,
-    MIN_NOISE_MARGIN_KPA / (reading.kpa + ATMOSPHERIC_KPA),
+  // The cooling estimate lags by up to 5 minutes: one report interval, or the thermometer's lag.
+  const coolingLagMargin = Math.max(0, windows[5].coolingDrop);
+  const commonMargin = Math.hypot(
+    BASE_MARGIN,
+    (NOISE_STANDARD_DEVIATIONS * noiseKpa) / (reading.kpa + ATMOSPHERIC_KPA),
+    excessRise,
+    MARGIN_PER_PEER_AGE_MINUTE * peerAgeMinutes,
+    coolingLagMargin,
   );
-  const peerAgeMargin = MARGIN_PER_PEER_AGE_MINUTE * peerAgeMinutes;
-  let thermalMargin = 0;
-  for (const window of windows) {
-    thermalMargin = Math.max(
-      thermalMargin,
-      MARGIN_PER_COOLING_DROP * window.coolingDrop,
-      MARGIN_PER_WARM_UP_RISE * -window.coolingDrop,
-    );
-    const margin = Math.hypot(noiseMargin, thermalMargin, peerAgeMargin);
+  for (const window of Object.values(windows)) {
+    const margin = Math.hypot(commonMargin, MARGIN_PER_THERMAL_CHANGE * window.coolingDrop);
     if (window.drop > window.coolingDrop + margin) return createAdvisory(reading, window);
   }
-  const [shortestWindow] = windows;
-  return shortestWindow && isFastLeak(reading, shortestWindow)
-    ? createAdvisory(reading, shortestWindow)
-    : null;
+  return isFastLeak(reading, windows[2]) ? createAdvisory(reading, windows[2]) : null;
 }
 
 /** Tests the unsmoothed `reading`, because smoothing would delay a fast leak by one report. */
 function isFastLeak(reading: Sample, { start, coolingDrop }: PressureWindow): boolean {
   if (start.kpa - reading.kpa < FAST_LEAK_DROP_KPA) return false;
-  return getPressureDrop(start, reading) > coolingDrop + NOISE_MARGIN;
+  const maxCoolingDrop = FAST_LEAK_COOLING_FACTOR * coolingDrop;
+  return getPressureDrop(start, reading) > maxCoolingDrop + FAST_LEAK_MARGIN;
 }
 
 function createAdvisory(reading: Sample, { start, drop, axleDrop }: PressureWindow): Advisory {

@@ -2,7 +2,6 @@ import { getPressureDrop, getTemperatureDrop } from "./gasLaw";
 import { computeMedian } from "./median";
 import { getSampleAt, SAMPLE_INTERVAL_MS, type Sample, type TireHistory } from "./tireHistory";
 
-const WINDOW_DURATIONS_MS = [2, 5, 10, 20, 30].map((minutes) => minutes * 60_000);
 /** Limits how far one peer overrides the tire's thermometer, because that peer may leak too. */
 const MAX_PEER_EXCESS_DROP = 0.025;
 
@@ -27,6 +26,9 @@ export interface PressureWindow {
   coolingDrop: number;
 }
 
+/** By duration in minutes. `Object.values` lists integer keys in ascending order. */
+export type PressureWindows = Record<2 | 5 | 10 | 20 | 30, PressureWindow>;
+
 /** Without `peers`, assumes a constant pressure. */
 function listDrops(peers: readonly TireHistory[], startAt: number): number[] {
   if (peers.length === 0) return [0];
@@ -44,16 +46,16 @@ function getWindowStart(
   return getSampleAt(tire, startAt);
 }
 
-/** Returns the windows of `tire`, shortest first. None starts before `earliestStart`. */
+/** Returns the windows of `tire`. None starts before `earliestStart`. */
 export function measurePressureWindows(
   tire: TireHistory,
   peers: PeerHistories,
   temperatureGain: number,
   earliestStart: Sample | null,
-): PressureWindow[] {
+): PressureWindows {
   const singlePeers = peers.mate ? [peers.mate, ...peers.recent] : peers.recent;
-  return WINDOW_DURATIONS_MS.map((durationMs) => {
-    const start = getWindowStart(tire, durationMs, earliestStart);
+  const measureWindow = (minutes: number): PressureWindow => {
+    const start = getWindowStart(tire, minutes * 60_000, earliestStart);
     const thermalDrop = temperatureGain * getTemperatureDrop(start, tire.smoothed);
     const axleDrop = computeMedian(listDrops(peers.axle, start.at));
     const maxPeerDrop = Math.max(0, thermalDrop) + MAX_PEER_EXCESS_DROP;
@@ -66,5 +68,12 @@ export function measurePressureWindows(
       axleDrop,
       coolingDrop,
     };
-  });
+  };
+  return {
+    2: measureWindow(2),
+    5: measureWindow(5),
+    10: measureWindow(10),
+    20: measureWindow(20),
+    30: measureWindow(30),
+  };
 }

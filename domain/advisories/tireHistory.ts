@@ -27,7 +27,7 @@ function blendSamples(start: Sample, end: Sample, endWeight: number, at: number)
   };
 }
 
-function interpolateSample(start: Sample, end: Sample, at: number): Sample {
+export function interpolateSample(start: Sample, end: Sample, at: number): Sample {
   if (at >= end.at) return end;
   if (at <= start.at) return start;
   return blendSamples(start, end, (at - start.at) / (end.at - start.at), at);

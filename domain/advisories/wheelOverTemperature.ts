@@ -5,6 +5,12 @@ import { getAlignedSample, type TireHistory } from "./tireHistory";
 
 const START_EXCESS_C = 20;
 const END_EXCESS_C = 15;
+const QUORUM_TIRE_COUNT = 4;
+
+/** Without a quorum, a cold tire that reports first would make the next one appear hot. */
+export function hasQuorum(reportingCount: number, otherTireCount: number): boolean {
+  return reportingCount >= QUORUM_TIRE_COUNT || reportingCount > otherTireCount / 2;
+}
 
 /** Reports `tire` if it is hotter than `otherTires`, those on the other wheel ends of its unit. */
 export function detectWheelOverTemperature(

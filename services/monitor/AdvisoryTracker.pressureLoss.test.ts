@@ -66,6 +66,18 @@ describe("pressureLoss starts", () => {
     expect(harness.pressureLossStarts).toEqual(["A1-L"]);
   });
 
+  it("within 10 minutes at 0.3 psi a minute on a tire that was just inflated", () => {
+    reportLeak(2, 0, ["A1-L"], 810);
+    reportLeak(10, 2, ["A1-L"], 810);
+    expect(harness.pressureLossStarts).toEqual(["A1-L"]);
+  });
+
+  it("on a sensor's second reading", () => {
+    harness = new AdvisoryHarness();
+    reportLeak(2, 21);
+    expect(harness.pressureLossStarts).toEqual(["A1-L"]);
+  });
+
   it("again if the tire leaks after a refill", () => {
     reportLeak(20, 3);
     harness.reportMinutes(2);
@@ -99,6 +111,28 @@ describe("pressureLoss does not start", () => {
     harness = new AdvisoryHarness();
     harness.reportMinutes(40, (minute) => ({ "A1-R": { kpa: minute % 8 < 4 ? 203.5 : 196.5 } }));
     expect(harness.pressureLossStarts).toEqual([]);
+  });
+
+  it("for noise of ±8 kPa on a sensor with a history of noise", () => {
+    for (const amplitudeKpa of [4, 8]) {
+      harness.reportMinutes(60, (minute) => ({
+        "A1-R": { kpa: minute % 4 < 2 ? 760 + amplitudeKpa : 760 - amplitudeKpa },
+      }));
+    }
+    expect(harness.pressureLossStarts).toEqual([]);
+  });
+
+  it("when a tire loses brake heat before its thermometer responds", () => {
+    harness.reportMinutes(20, (minute) => ({
+      "A1-L": { kpa: 760 + 2.75 * minute, tempC: 40 + Math.round(minute / 2) },
+    }));
+    harness.reportMinutes(4, (minute) => ({ "A1-L": { kpa: 815 - 5 * minute, tempC: 50 } }));
+    expect(harness.pressureLossStarts).toEqual([]);
+  });
+
+  it("on the second tire of an axle that cools abruptly", () => {
+    reportLeak(1, 20, ["A1-L", "A1-R"]);
+    expect(harness.listTypes("A1-R")).toEqual([]);
   });
 
   it("on a tire in alarm", () => {

@@ -53,9 +53,25 @@ describe("dualMismatch", () => {
     expect(listAdvisedIds()).toEqual([]);
   });
 
-  it("ends when the mate goes stale", () => {
+  it.each(["A2-L-O", "A2-L-I"])("continues while %s is stale", (sensorId) => {
     reportMismatch();
-    expect(tracker.expireSensor("A2-L-I")).toEqual(["A2-L-O"]);
+    tracker.expireSensor(sensorId);
+    expect(listAdvisedIds()).toEqual(["A2-L-O"]);
+  });
+
+  it("does not start while the mate is stale", () => {
+    harness.addReading("A2-L-I");
+    tracker.expireSensor("A2-L-I");
+    expect(harness.addReading("A2-L-O", { kpa: 690 })).toEqual([]);
+  });
+
+  it("ends 31 minutes after a refill if the mate stays stale", () => {
+    reportMismatch();
+    tracker.expireSensor("A2-L-I");
+    for (const minutes of [1, 10, 10, 10]) {
+      harness.advanceMinutes(minutes);
+      harness.addReading("A2-L-O");
+    }
     expect(listAdvisedIds()).toEqual([]);
   });
 
@@ -87,6 +103,23 @@ describe("wheelOverTemperature", () => {
   it("starts if the hot tire reports before the others", () => {
     harness.reportMinutes(1, () => ({ "A1-L": { tempC: 65 } }));
     expect(listAdvisedIds()).toEqual(["A1-L"]);
+  });
+
+  it("does not start if a cold tire reports before the others", () => {
+    harness.addReading("A1-L", { tempC: 19 });
+    expect(harness.addReading("A1-R")).toEqual([]);
+  });
+
+  it("starts on a unit with two sensors", () => {
+    tracker.setUnits([{ sensors: { "A1-L": "A1-L", "A1-R": "A1-R" } }]);
+    harness.addReading("A1-L");
+    expect(harness.addReading("A1-R", { tempC: 60 })).toEqual(["A1-R"]);
+  });
+
+  it("continues while the tire is stale", () => {
+    reportHotWheel(60);
+    tracker.expireSensor("A2-L-O");
+    expect(harness.listTypes("A2-L-O")).toEqual(["wheelOverTemperature"]);
   });
 
   it("continues at 15 °C", () => {

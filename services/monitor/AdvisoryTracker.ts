@@ -1,6 +1,6 @@
 import type { Advisory } from "@/domain/advisories/advisory";
 import { detectDualMismatch } from "@/domain/advisories/dualMismatch";
-import { updateLeakState } from "@/domain/advisories/leakState";
+import { isConfirmedLeak, updateLeakState } from "@/domain/advisories/leakState";
 import { detectLowBattery } from "@/domain/advisories/lowBattery";
 import type { PeerHistories } from "@/domain/advisories/pressureWindows";
 import { extendHistory, type TireHistory } from "@/domain/advisories/tireHistory";
@@ -11,7 +11,7 @@ import {
   NO_ADVISORIES,
   type TrackedTire,
 } from "@/domain/advisories/trackedTire";
-import { detectWheelOverTemperature } from "@/domain/advisories/wheelOverTemperature";
+import { detectWheelOverTemperature, hasQuorum } from "@/domain/advisories/wheelOverTemperature";
 import type { Reading, Unit } from "@/domain/model";
 
 const RECENT_PEER_COUNT = 3;
@@ -48,7 +48,7 @@ export class AdvisoryTracker {
     tire.leak = updateLeakState(
       tire.leak,
       tire.history,
-      getLeakPeers(tire, recentPeers),
+      getLeakPeers(tire, recentPeers, reading.at),
       isInAlarm,
     );
 
@@ -57,8 +57,8 @@ export class AdvisoryTracker {
   }
 
   /**
-   * Ends the comparisons with a stale sensor. Its `pressureLoss` and `lowBattery` remain, because
-   * silence disproves neither. Returns the IDs of the sensors whose advisories changed.
+   * Stops a stale sensor's readings from starting advisories. Active ones remain, because silence
+   * does not disprove them. Returns the IDs of the sensors whose advisories changed.
    */
   expireSensor(sensorId: string): string[] {
     const tire = this.tires.get(sensorId);
@@ -74,30 +74,36 @@ export class AdvisoryTracker {
   }
 }
 
-/** Excludes the peers that leak, because their pressure drop is not cooling. */
-function listSealedHistories(peers: (TrackedTire | null)[]): TireHistory[] {
-  return listCurrentHistories(peers.filter((peer) => !peer?.leak.advisory));
-}
-
-function getLeakPeers(tire: TrackedTire, recentPeers: TrackedTire[]): PeerHistories {
+function getLeakPeers(tire: TrackedTire, recentPeers: TrackedTire[], now: number): PeerHistories {
+  const listSealedHistories = (peers: (TrackedTire | null)[]): TireHistory[] =>
+    listCurrentHistories(peers.filter((peer) => peer && !isConfirmedLeak(peer.leak, now)));
   return {
     axle: listSealedHistories(tire.axlePeers),
     mate: listSealedHistories([tire.mate])[0] ?? null,
-    // Other wheels cannot show that a hot brake has started to cool.
-    recent: tire.wheelOverTemperature ? [] : listSealedHistories(recentPeers),
+    recent: listSealedHistories(recentPeers),
   };
 }
 
+// An active advisory is also compared with stale readings. Otherwise one lost packet from a sensor
+// with a 5-minute interval would end it, and the next packet would start it again.
+
 function compareWithUnit(tire: TrackedTire): Advisory | null {
-  if (!tire.history || tire.isStale) return null;
-  const unitPeers = listCurrentHistories(tire.unitPeers);
-  return detectWheelOverTemperature(tire.history, unitPeers, tire.wheelOverTemperature !== null);
+  const { history, unitPeers } = tire;
+  if (!history) return null;
+  if (tire.wheelOverTemperature) {
+    const lastHistories = unitPeers.flatMap((peer) => peer.history ?? []);
+    return detectWheelOverTemperature(history, lastHistories, true);
+  }
+  const currentHistories = listCurrentHistories(unitPeers);
+  if (tire.isStale || !hasQuorum(currentHistories.length, unitPeers.length)) return null;
+  return detectWheelOverTemperature(history, currentHistories, false);
 }
 
-function compareWithMate(tire: TrackedTire): Advisory | null {
-  const [history, mateHistory] = listCurrentHistories([tire, tire.mate]);
-  if (!history || !mateHistory) return null;
-  return detectDualMismatch(history, mateHistory, tire.dualMismatch !== null);
+function compareWithMate({ history, isStale, mate, dualMismatch }: TrackedTire): Advisory | null {
+  if (!history || !mate?.history) return null;
+  const isActive = dualMismatch !== null;
+  if (!isActive && (isStale || mate.isStale)) return null;
+  return detectDualMismatch(history, mate.history, isActive);
 }
 
 /** Returns whether the advisories of `tire` changed. */
