@@ -21,6 +21,7 @@ const nodeProject = {
   testEnvironment: "node",
   testMatch: [
     "<rootDir>/{domain,services,adapters/firebase,constants,dev,functions/src,tests}/**/*.test.ts",
+    "!**/tests/e2e/**",
   ],
 };
 
