@@ -1,7 +1,6 @@
-import { useEffect, useMemo, useState } from "react";
-import type { Observer, Unsubscribe } from "@/services/ports/subscription";
-import { LiveQuery, type LiveQueryState } from "@/services/runtime/LiveQuery";
-import { useServices } from "./useServices";
+import { useState } from "react";
+import type { LiveQueryState } from "@/services/runtime/LiveQuery";
+import { useListQuery, type WatchItems } from "./useListQuery";
 import { useStoreState } from "./useStoreValue";
 
 const PAGE_SIZE = 30;
@@ -19,23 +18,11 @@ export interface PagedQuery<Item> extends Omit<LiveQueryState<Item[]>, "value"> 
  * Watches a newest-first backend list that grows a page at a time. `watchItems` must keep its
  * identity; to show another list, give the component another `key`.
  */
-export function usePagedQuery<Item>(
-  name: string,
-  watchItems: (limit: number, observer: Observer<Item[]>) => Unsubscribe,
-): PagedQuery<Item> {
-  const services = useServices();
+export function usePagedQuery<Item>(name: string, watchItems: WatchItems<Item>): PagedQuery<Item> {
   const [{ limit, previousItems }, setPage] = useState<{ limit: number; previousItems?: Item[] }>({
     limit: PAGE_SIZE,
   });
-  const query = useMemo(
-    () =>
-      new LiveQuery<Item[]>(services, {
-        name,
-        subscribe: (observer) => watchItems(limit, observer),
-      }),
-    [limit, name, services, watchItems],
-  );
-  useEffect(() => query.startQuery(), [query]);
+  const query = useListQuery(name, watchItems, limit);
   const { value, isRefreshing, errorCode } = useStoreState(query.store);
 
   return {

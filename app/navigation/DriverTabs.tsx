@@ -8,6 +8,7 @@ import { DriverAlarmBanner } from "@/app/screens/driver/status/DriverAlarmBanner
 import { SettingsScreen } from "@/app/screens/settings/SettingsScreen";
 import type { IconName } from "@/components/Icon";
 import { TabBar } from "@/components/TabBar";
+import { useIsCoupled } from "@/hooks/useDriverState";
 import { useDriverServices } from "@/hooks/useServices";
 import { useStoreValue } from "@/hooks/useStoreValue";
 import type { DriverTabParams } from "./driverRoutes";
@@ -37,9 +38,9 @@ function KeepAwake(): null {
 }
 
 export function DriverTabs(): ReactNode {
-  const { coupling, monitoring } = useDriverServices();
+  const { monitoring } = useDriverServices();
   const alarmCount = useStoreValue(monitoring.alarms.store, (state) => state.alarms.length);
-  const isCoupled = useStoreValue(coupling.store, (state) => state.current !== null);
+  const isCoupled = useIsCoupled();
   return (
     <>
       {isCoupled && <KeepAwake />}

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useIsCoupled, useHasOpenAlarm } from "@/hooks/useDriverState";
 import { useDriverServices } from "@/hooks/useServices";
 import { useStoreValue } from "@/hooks/useStoreValue";
 import { PERMISSION_NAMES } from "@/services/ports/permissions";
@@ -8,9 +9,9 @@ import { PERMISSION_NAMES } from "@/services/ports/permissions";
  * coupling is recovered from the server, as on a new phone, and gives way only to an alarm.
  */
 export function useIsGateShown(): boolean {
-  const { coupling, monitoring, permissions, prefs } = useDriverServices();
-  const isCoupled = useStoreValue(coupling.store, (state) => state.current !== null);
-  const hasAlarm = useStoreValue(monitoring.alarms.store, (state) => state.alarms.length > 0);
+  const { permissions, prefs } = useDriverServices();
+  const isCoupled = useIsCoupled();
+  const hasAlarm = useHasOpenAlarm();
   const isSkipped = useStoreValue(prefs.store, (state) => state.isBackgroundLocationSkipped);
   const requiredNames = PERMISSION_NAMES.filter(
     (name) => name !== "backgroundLocation" || !isSkipped,

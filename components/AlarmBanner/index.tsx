@@ -128,7 +128,7 @@ export function AlarmBanner({ onAcknowledge, ...summaryProps }: AlarmBannerProps
   const { colors } = useTheme();
   const { fill, border } = APPEARANCES[summaryProps.variant];
   return (
-    <View testID="alarm-banner" style={[styles.dock, { backgroundColor: colors.background }]}>
+    <View testID="alarm-banner" style={[styles.container, { backgroundColor: colors.background }]}>
       <View style={[styles.banner, { backgroundColor: colors[fill], borderColor: colors[border] }]}>
         <AlarmSummary {...summaryProps} />
         {onAcknowledge && summaryProps.variant !== "acknowledged" && (
@@ -157,7 +157,7 @@ export function AlarmBanner({ onAcknowledge, ...summaryProps }: AlarmBannerProps
 }
 
 const styles = StyleSheet.create({
-  dock: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.md },
+  container: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.md },
   banner: { paddingHorizontal: SPACING.md, borderWidth: 1, borderRadius: RADII.card },
   summary: { gap: SPACING.xs, minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.sm },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },

@@ -30,7 +30,7 @@ const REASON_ICONS: Record<AlarmReason, IconName> = {
 interface AlarmContentProps {
   alarm: Alarm;
   unitNumber: string | undefined;
-  units: DisplayUnits;
+  displayUnits: DisplayUnits;
   /** The wall time, which decides whether a date is shown. */
   now: number;
   /** Further lines, such as "Waiting to sync". */
@@ -48,7 +48,7 @@ interface AlarmRowProps extends AlarmContentProps, Pick<ListCellProps, "isFirst"
 function AlarmContent({
   alarm,
   unitNumber,
-  units,
+  displayUnits,
   now,
   details = [],
   children,
@@ -65,7 +65,7 @@ function AlarmContent({
           <View style={styles.line}>
             <Text weight="semibold">{ALARM_TITLES[alarm.reason]}</Text>
             <Text weight="bold" isTabular color={status === "active" ? "alarmText" : "text"}>
-              {formatAlarmValue(alarm, units)}
+              {formatAlarmValue(alarm, displayUnits)}
             </Text>
           </View>
           <Text variant="detail" weight="medium">

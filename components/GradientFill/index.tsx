@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { PRIMARY_GRADIENT } from "@/constants/colors";
 
-/** Fills its parent with the primary gradient. */
 export function GradientFill({ borderRadius }: { borderRadius: number }): ReactNode {
   return (
     <LinearGradient

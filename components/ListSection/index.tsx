@@ -4,7 +4,6 @@ import { ListGroup } from "@/components/ListGroup";
 import { SectionLabel } from "@/components/SectionLabel";
 import { SPACING } from "@/constants/spacing";
 
-/** A ListGroup under its label. */
 export function ListSection({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
   return (
     <View style={styles.section}>

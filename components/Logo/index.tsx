@@ -3,11 +3,13 @@ import { View } from "react-native";
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from "react-native-svg";
 import { BRAND_COLORS } from "@/constants/colors";
 
-export function Logo({ size = 76 }: { size?: number }): ReactNode {
+const SIZE = 76;
+
+export function Logo(): ReactNode {
   const gradientId = useId();
   return (
     <View accessible role="img" aria-label="Haulgauge logo">
-      <Svg width={size} height={size} viewBox="0 0 64 64">
+      <Svg width={SIZE} height={SIZE} viewBox="0 0 64 64">
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={1} y2={1}>
             <Stop offset={0} stopColor={BRAND_COLORS.gradientStart} />

@@ -3,7 +3,6 @@ import { type ReactNode, type Ref, useContext } from "react";
 import {
   KeyboardAvoidingView,
   ScrollView,
-  type ScrollViewProps,
   type StyleProp,
   StyleSheet,
   View,
@@ -22,7 +21,6 @@ interface ScreenProps {
   isScrollable?: boolean;
   /** Adds the screen padding and a gap between children. */
   isPadded?: boolean;
-  refreshControl?: ScrollViewProps["refreshControl"];
   scrollRef?: Ref<ScrollView>;
   contentStyle?: StyleProp<ViewStyle>;
 }
@@ -33,7 +31,6 @@ export function Screen({
   footer,
   isScrollable = true,
   isPadded = true,
-  refreshControl,
   scrollRef,
   contentStyle,
 }: ScreenProps): ReactNode {
@@ -54,7 +51,6 @@ export function Screen({
           <ScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
             style={styles.fill}
             contentContainerStyle={[styles.scrollContent, bodyStyle]}
           >

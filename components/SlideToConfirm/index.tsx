@@ -1,7 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import SwipeButton from "rn-swipe-button";
-import { Button } from "@/components/Button";
 import { GradientFill } from "@/components/GradientFill";
 import { Icon } from "@/components/Icon";
 import { FONTS, MAX_COMPACT_FONT_SCALE, TYPE_SCALE } from "@/constants/typography";
@@ -13,7 +12,6 @@ const THUMB_SIZE = 50;
 interface SlideToConfirmProps {
   label: string;
   onConfirm: () => void;
-  isBusy?: boolean;
 }
 
 function ThumbIcon(): ReactElement {
@@ -21,11 +19,7 @@ function ThumbIcon(): ReactElement {
 }
 
 /** With a screen reader on, a double tap confirms. */
-export function SlideToConfirm({
-  label,
-  onConfirm,
-  isBusy = false,
-}: SlideToConfirmProps): ReactNode {
+export function SlideToConfirm({ label, onConfirm }: SlideToConfirmProps): ReactNode {
   const { colors } = useTheme();
   // A new key returns the thumb to its start, so that a failed action can be retried.
   const [attemptCount, setAttemptCount] = useState(0);
@@ -35,7 +29,6 @@ export function SlideToConfirm({
     onConfirm();
   }
 
-  if (isBusy) return <Button label={label} isBusy onPress={onConfirm} style={styles.track} />;
   return (
     <View style={styles.track}>
       <GradientFill borderRadius={TRACK_HEIGHT / 2} />

@@ -7,7 +7,7 @@ import { useTheme } from "@/hooks/useTheme";
 import { TabBarItem } from "./TabBarItem";
 
 interface TabBarProps extends BottomTabBarProps {
-  /** Icons by route name. Labels and badges come from the `title` and `tabBarBadge` options. */
+  /** Icons by route name, which is also the tab's label. */
   icons: Record<string, IconName>;
 }
 
@@ -37,7 +37,7 @@ export function TabBar({ state, descriptors, navigation, insets, icons }: TabBar
         return (
           <TabBarItem
             key={route.key}
-            label={options?.title ?? route.name}
+            label={route.name}
             icon={icons[route.name]}
             badge={options?.tabBarBadge}
             isSelected={isSelected}

@@ -40,7 +40,6 @@ interface TireTileProps {
   advisoryFlag?: string;
   hasOpenAlarm?: boolean;
   onPress?: () => void;
-  testID?: string;
 }
 
 export function TireTile({

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { TEST_LOGINS } from "@/dev/seed/logins";
 import { BackendError } from "@/services/ports/backendError";
+import { fillField, pressControl } from "@/tests/support/controlActions";
 import { renderApp } from "@/tests/support/renderApp";
 import { runAction } from "@/tests/support/runAction";
 import { TestApp } from "@/tests/support/TestApp";
@@ -13,9 +14,9 @@ beforeEach(async () => {
 });
 
 async function submitLogin({ user, password }) {
-  await runAction(() => fireEvent.changeText(screen.getByLabelText("Email"), user.email));
-  await runAction(() => fireEvent.changeText(screen.getByLabelText("Password"), password));
-  await runAction(() => fireEvent.press(screen.getByRole("button", { name: "Sign in" })));
+  await fillField("Email", user.email);
+  await fillField("Password", password);
+  await pressControl("Sign in");
 }
 
 test("signs in with an email that has surrounding spaces", async () => {

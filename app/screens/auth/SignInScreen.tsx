@@ -16,7 +16,7 @@ export function SignInScreen(): ReactNode {
   return (
     <Screen>
       <View style={styles.brand}>
-        <Logo size={76} />
+        <Logo />
         <Text variant="title">Haulgauge</Text>
       </View>
       <View style={styles.heading}>

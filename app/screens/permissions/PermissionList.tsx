@@ -6,6 +6,9 @@ import { useStoreState } from "@/hooks/useStoreValue";
 import type { PermissionName, PermissionReport } from "@/services/ports/permissions";
 import { PermissionRow, type PermissionRowState } from "./PermissionRow";
 
+/** The permissions that a Bluetooth scan in the foreground needs. */
+export const SCAN_PERMISSION_NAMES = ["bluetooth", "preciseLocation"] as const;
+
 interface PermissionListProps {
   /** In the order in which the user should grant them. */
   names: readonly PermissionName[];

@@ -75,9 +75,7 @@ test.each([
 });
 
 test("keeps the gate when a coupling is recovered from the server", async () => {
-  app = await startDriverApp();
-  await changePermissions(app, { bluetooth: "requestable" });
-  await renderApp(app);
+  await openGate({ bluetooth: "requestable" });
   const coupling = { id: "recovered", driverId: "driver", tractorId: "t-101", trailerIds: [] };
   await runAction(() =>
     app.server.openCoupling({ ...coupling, startedAt: "2027-03-01T06:00:00.000Z", endedAt: null }),

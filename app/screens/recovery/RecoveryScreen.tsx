@@ -11,7 +11,7 @@ import type { DriverServices } from "@/services/createDriverServices";
 
 /** Uses none of the monitor's components, because one of them may be what failed to render. */
 function MonitoringStatus({ driver }: { driver: DriverServices }): ReactNode {
-  const units = useDisplayUnits();
+  const displayUnits = useDisplayUnits();
   const isCoupled = useStoreValue(driver.coupling.store, (state) => state.current !== null);
   const alarm = useStoreValue(driver.monitoring.alarms.store, (state) =>
     state.alarms.find(({ record }) => !record.ackAt),
@@ -21,7 +21,7 @@ function MonitoringStatus({ driver }: { driver: DriverServices }): ReactNode {
   if (!alarm) return <Notice variant="success" message="This does not affect your tire alerts." />;
   return (
     <>
-      <Notice variant="error" message={formatAlarmLine(alarm, units)} />
+      <Notice variant="error" message={formatAlarmLine(alarm, displayUnits)} />
       <Button
         label="Acknowledge"
         variant="destructive"

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { PermissionList } from "@/app/screens/permissions/PermissionList";
+import { PermissionList, SCAN_PERMISSION_NAMES } from "@/app/screens/permissions/PermissionList";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { ListGroup } from "@/components/ListGroup";
@@ -78,7 +78,7 @@ export function DongleScanSheet({ isOpen, onClose }: DongleScanSheetProps): Reac
       {scanBlocker ? (
         <>
           <Text color="textSecondary">{BLOCKER_REMEDIES[scanBlocker]} to find your dongle.</Text>
-          <PermissionList names={["bluetooth", "preciseLocation"]} />
+          <PermissionList names={SCAN_PERMISSION_NAMES} />
         </>
       ) : (
         <>

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { DONGLE_ADVERTISEMENT, FAKE_DONGLE } from "@/dev/fakes/FakeDongle";
-import { TEST_LOGINS } from "@/dev/seed/logins";
 import { selectPickerValue, pressControl } from "@/tests/support/controlActions";
 import { startDriverApp } from "@/tests/support/driverScreens";
 import { renderApp } from "@/tests/support/renderApp";
 import { runAction } from "@/tests/support/runAction";
-import { startSignedInApp, TRACTOR_ID } from "@/tests/support/TestApp";
+import { TRACTOR_ID } from "@/tests/support/TestApp";
+import { renderAdminHome } from "@/tests/support/vehicleScreens";
 
 let app;
 
@@ -20,10 +20,16 @@ describe("for a driver", () => {
     await pressControl("Settings", "tab");
   });
 
-  test("changes the units", async () => {
+  test("changes the pressure unit", () => {
     selectPickerValue("Pressure", "bar");
+
+    expect(getPrefs().pressureUnit).toBe("bar");
+  });
+
+  test("changes the temperature unit", async () => {
     await pressControl("Celsius", "radio");
-    expect(getPrefs()).toMatchObject({ pressureUnit: "bar", tempUnit: "C" });
+
+    expect(getPrefs().tempUnit).toBe("C");
   });
 
   test("turns the voice off", async () => {
@@ -106,7 +112,7 @@ describe("for a driver", () => {
 });
 
 test("shows an admin only the units and the account", async () => {
-  await renderApp(await startSignedInApp(TEST_LOGINS.admin, { units: [] }));
+  await renderAdminHome([]);
   await pressControl("Settings", "tab");
   const headings = screen.getAllByRole("heading").map((heading) => heading.props.children);
   expect(headings).toEqual(["Settings", "Units", "Account"]);

@@ -3,11 +3,10 @@ import { PickerRow } from "@/components/Form/PickerRow";
 import { SegmentedControl } from "@/components/Form/SegmentedControl";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
-import { PRESSURE_UNITS } from "@/domain/model";
+import { PRESSURE_UNIT_OPTIONS } from "@/constants/unitOptions";
 import { useDisplayUnits } from "@/hooks/usePrefs";
 import { useServices } from "@/hooks/useServices";
 
-const PRESSURE_OPTIONS = PRESSURE_UNITS.map((unit) => ({ value: unit, label: unit }));
 const TEMPERATURE_OPTIONS = [
   { value: "F", label: "°F", accessibilityLabel: "Fahrenheit" },
   { value: "C", label: "°C", accessibilityLabel: "Celsius" },
@@ -15,13 +14,13 @@ const TEMPERATURE_OPTIONS = [
 
 export function UnitSettings(): ReactNode {
   const { prefs } = useServices();
-  const units = useDisplayUnits();
+  const displayUnits = useDisplayUnits();
   return (
     <ListSection label="Units">
       <PickerRow
         label="Pressure"
-        options={PRESSURE_OPTIONS}
-        value={units.pressureUnit}
+        options={PRESSURE_UNIT_OPTIONS}
+        value={displayUnits.pressureUnit}
         onChange={(pressureUnit) => prefs.updatePrefs({ pressureUnit })}
       />
       <ListRow
@@ -30,7 +29,7 @@ export function UnitSettings(): ReactNode {
           <SegmentedControl
             accessibilityLabel="Temperature unit"
             options={TEMPERATURE_OPTIONS}
-            value={units.tempUnit}
+            value={displayUnits.tempUnit}
             onChange={(tempUnit) => prefs.updatePrefs({ tempUnit })}
           />
         }

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from "react";
-import type { RowEdges } from "@/app/screens/admin/shared/RowList";
 import { AlarmRow } from "@/components/AlarmRow";
 import { Button } from "@/components/Button";
+import type { RowEdges } from "@/components/ListCell/rowEdges";
 import { getAlarmStatus } from "@/domain/alarmStatus";
 import type { Alarm } from "@/domain/model";
 import { useUnit } from "@/hooks/useFleet";
@@ -32,7 +32,7 @@ export const AdminAlarmRow = memo(function AdminAlarmRow({
     <AlarmRow
       alarm={alarm}
       unitNumber={getUnitNumber(unit)}
-      units={displayUnits}
+      displayUnits={displayUnits}
       now={now}
       action={
         getAlarmStatus(alarm) === "unresolved" && (

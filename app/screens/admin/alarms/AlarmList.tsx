@@ -1,7 +1,8 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from "react";
-import { PagedList, type WatchItems } from "@/app/screens/admin/shared/PagedList";
+import { PagedList } from "@/app/screens/admin/shared/PagedList";
 import { useUserNames } from "@/app/screens/admin/shared/useUserNames";
 import type { Alarm } from "@/domain/model";
+import type { WatchItems } from "@/hooks/useListQuery";
 import { useWallTime } from "@/hooks/useNow";
 import { useAdminServices } from "@/hooks/useServices";
 import type { AlarmFilter } from "@/services/ports/backend";

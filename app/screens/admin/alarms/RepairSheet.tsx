@@ -29,7 +29,7 @@ export function RepairSheet({ alarm, now, onClose }: RepairSheetProps): ReactNod
       <AlarmRow
         alarm={alarm}
         unitNumber={unitNumber}
-        units={displayUnits}
+        displayUnits={displayUnits}
         now={now}
         isFirst
         isLast

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { PermissionList } from "@/app/screens/permissions/PermissionList";
+import { PermissionList, SCAN_PERMISSION_NAMES } from "@/app/screens/permissions/PermissionList";
 import { ScanBlockedCard } from "@/app/screens/permissions/ScanBlockedCard";
 import { Button } from "@/components/Button";
 import { IconTile } from "@/components/IconTile";
@@ -9,8 +9,6 @@ import { useScanBlocker } from "@/hooks/useScanBlocker";
 import { useServices } from "@/hooks/useServices";
 import { DiscoveredSensorList, type DiscoveredSensorListProps } from "./DiscoveredSensorList";
 import { InstructionCard } from "./InstructionCard";
-
-const REQUIRED_PERMISSIONS = ["bluetooth", "preciseLocation"] as const;
 
 export function AutoLearnTab(props: DiscoveredSensorListProps): ReactNode {
   const { session, position } = props;
@@ -36,7 +34,7 @@ export function AutoLearnTab(props: DiscoveredSensorListProps): ReactNode {
             title="Let Haulgauge find sensors"
             message="Auto-learn needs these permissions. Manual and QR scan don't."
           />
-          <PermissionList names={REQUIRED_PERMISSIONS} />
+          <PermissionList names={SCAN_PERMISSION_NAMES} />
           <Button
             label="Open system settings"
             variant="outlined"

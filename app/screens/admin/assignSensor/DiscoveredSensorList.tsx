@@ -1,17 +1,16 @@
 import type { ReactNode } from "react";
 import { FlatList, ScrollView, StyleSheet, View } from "react-native";
 import { EmptyState } from "@/components/EmptyState";
+import { getRowEdges } from "@/components/ListCell/rowEdges";
 import { SectionLabel } from "@/components/SectionLabel";
 import { SkeletonList } from "@/components/SkeletonList";
+import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { SPACING } from "@/constants/spacing";
 import { useStoreState } from "@/hooks/useStoreValue";
 import type { AutoLearnSession } from "@/services/autoLearn/AutoLearnSession";
 import { DiscoveredSensorRow } from "./DiscoveredSensorRow";
 import { ScanStatusCard } from "./ScanStatusCard";
 import type { SelectionTabProps } from "./sensorSelection";
-
-/** In screen heights. Every mounted row can render once a second, so the default of 21 is too many. */
-const RENDER_WINDOW_SIZE = 3;
 
 export interface DiscoveredSensorListProps extends SelectionTabProps {
   session: AutoLearnSession;
@@ -39,7 +38,7 @@ export function DiscoveredSensorList(props: DiscoveredSensorListProps): ReactNod
       data={sensors}
       extraData={selectedId}
       keyExtractor={(sensor) => sensor.sensorId}
-      windowSize={RENDER_WINDOW_SIZE}
+      windowSize={LIST_WINDOW_SIZE}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>
@@ -58,8 +57,7 @@ export function DiscoveredSensorList(props: DiscoveredSensorListProps): ReactNod
       renderItem={({ item, index }) => (
         <DiscoveredSensorRow
           sensor={item}
-          isFirst={index === 0}
-          isLast={index === sensors.length - 1}
+          {...getRowEdges(index, sensors.length)}
           isSelected={item.sensorId === selectedId}
           onSelect={onSelect}
         />

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from "react";
 import { Badge } from "@/components/Badge";
+import type { RowEdges } from "@/components/ListCell/rowEdges";
 import { ListRow } from "@/components/ListRow";
 import { SelectionMark } from "@/components/SelectionMark";
 import { SignalBars } from "@/components/SignalBars";
@@ -8,10 +9,8 @@ import { joinDetails } from "@/domain/vehicleText";
 import { useDisplayUnits } from "@/hooks/usePrefs";
 import type { DiscoveredSensor } from "@/services/autoLearn/AutoLearnSession";
 
-interface DiscoveredSensorRowProps {
+interface DiscoveredSensorRowProps extends RowEdges {
   sensor: DiscoveredSensor;
-  isFirst: boolean;
-  isLast: boolean;
   isSelected: boolean;
   onSelect: (sensorId: string) => void;
 }

@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { RowEdges } from "@/app/screens/admin/shared/RowList";
 import { Button } from "@/components/Button";
 import { IconTile } from "@/components/IconTile";
 import { ListCell } from "@/components/ListCell";
+import type { RowEdges } from "@/components/ListCell/rowEdges";
 import { Text } from "@/components/Text";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/spacing";
 import { formatDateTime } from "@/domain/dateText";

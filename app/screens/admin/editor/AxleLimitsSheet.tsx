@@ -32,13 +32,15 @@ export function AxleLimitsSheet({
   onSubmit,
   onClose,
 }: AxleLimitsSheetProps): ReactNode {
-  const units = useDisplayUnits();
+  const displayUnits = useDisplayUnits();
   const form = useForm<LimitsFormValues>({
-    resolver: yupResolver(object({ limits: createLimitsSchema(units) })),
-    defaultValues: { limits: formatLimitsValues(axle.limits ?? defaultLimits, units) },
+    resolver: yupResolver(object({ limits: createLimitsSchema(displayUnits) })),
+    defaultValues: { limits: formatLimitsValues(axle.limits ?? defaultLimits, displayUnits) },
   });
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const submitForm = form.handleSubmit(({ limits }) => onSubmit(parseLimitsValues(limits, units)));
+  const submitForm = form.handleSubmit(({ limits }) =>
+    onSubmit(parseLimitsValues(limits, displayUnits)),
+  );
 
   return (
     <>
@@ -48,7 +50,7 @@ export function AxleLimitsSheet({
         onClose={form.formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
       >
         <Text variant="detail" color="textSecondary">
-          Vehicle default: {formatLimits(defaultLimits, units)}
+          Vehicle default: {formatLimits(defaultLimits, displayUnits)}
         </Text>
         <FormProvider {...form}>
           <LimitFields labelPrefix={`Axle ${axle.index}`} />

@@ -16,11 +16,11 @@ interface AxleRowProps {
 
 export function AxleRow({ axle, onChange }: AxleRowProps): ReactNode {
   const { getValues } = useFormContext<VehicleValues>();
-  const units = useDisplayUnits();
+  const displayUnits = useDisplayUnits();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = `Axle ${axle.index}`;
   const limitsText = axle.limits
-    ? formatPressureRange(axle.limits, units.pressureUnit)
+    ? formatPressureRange(axle.limits, displayUnits.pressureUnit)
     : "Default limits";
 
   function changeLimits(limits: Limits | null): void {
@@ -50,7 +50,7 @@ export function AxleRow({ axle, onChange }: AxleRowProps): ReactNode {
       {isSheetOpen && (
         <AxleLimitsSheet
           axle={axle}
-          defaultLimits={parseLimitsValues(getValues("limits"), units)}
+          defaultLimits={parseLimitsValues(getValues("limits"), displayUnits)}
           onSubmit={changeLimits}
           onClose={() => setIsSheetOpen(false)}
         />

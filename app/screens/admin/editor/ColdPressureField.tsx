@@ -8,14 +8,14 @@ import { applyColdPressure, type LimitsFormValues } from "./limitsValues";
 
 export function ColdPressureField(): ReactNode {
   const { control, getValues, setError, setValue } = useFormContext<LimitsFormValues>();
-  const units = useDisplayUnits();
+  const displayUnits = useDisplayUnits();
   const [isExpanded, setIsExpanded] = useState(getValues("limits.coldPressure") !== "");
 
   function handleApply(): void {
     const values = getValues("limits");
-    const message = validateColdPressure(values.coldPressure, units.pressureUnit);
+    const message = validateColdPressure(values.coldPressure, displayUnits.pressureUnit);
     if (message) return setError("limits.coldPressure", { message });
-    setValue("limits", applyColdPressure(values, units), {
+    setValue("limits", applyColdPressure(values, displayUnits), {
       shouldDirty: true,
       shouldValidate: true,
     });
@@ -39,7 +39,7 @@ export function ColdPressureField(): ReactNode {
       name="limits.coldPressure"
       label="Cold pressure"
       hint="Sets low 10% under and high 25% over, so a warm tire stays in range."
-      suffix={units.pressureUnit}
+      suffix={displayUnits.pressureUnit}
       inputMode="decimal"
       enterKeyHint="done"
       autoFocus

@@ -2,16 +2,14 @@ import { StackActions, type NavigationAction } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useAdminNavigation } from "@/app/navigation/adminRoutes";
 import { ConfirmRequestSheet } from "@/app/screens/admin/shared/ConfirmRequestSheet";
-import { OfflineEditStrip } from "@/app/screens/admin/shared/OfflineEditStrip";
-import { Header } from "@/components/Header";
-import { NoticeStrip } from "@/components/NoticeStrip";
+import { useLeavePrompt } from "@/app/screens/admin/shared/useLeavePrompt";
 import { showToast } from "@/components/Toast";
 import type { Unit, VehicleSettings } from "@/domain/model";
 import { useUnit } from "@/hooks/useFleet";
 import { useAdminServices } from "@/hooks/useServices";
 import { getErrorCode } from "@/services/ports/backendError";
 import { DiscardSheet } from "./DiscardSheet";
-import { useDiscardPrompt } from "./useDiscardPrompt";
+import { EditorHeader } from "./EditorHeader";
 import { VehicleActions } from "./VehicleActions";
 import { VehicleForm } from "./VehicleForm";
 
@@ -30,12 +28,13 @@ export function VehicleEditor({ initialSettings, initialUnit }: VehicleEditorPro
   const [vehicleId] = useState(() => initialUnit?.vehicle.id ?? vehicles.createVehicleId());
   const latestVehicle = useUnit(vehicleId)?.vehicle;
   const isCoupled = Boolean(latestVehicle?.coupledBy);
+  const isDeleted = Boolean(latestVehicle?.deletedAt);
   const [isReloadSheetOpen, setIsReloadSheetOpen] = useState(false);
   const [isDirty, setIsDirty] = useState(false);
-  const discardPrompt = useDiscardPrompt(isDirty);
+  const leavePrompt = useLeavePrompt(isDirty);
 
   function closeEditor(action: NavigationAction): void {
-    discardPrompt.disablePrompt();
+    leavePrompt.disablePrompt();
     // The admin may have left while the request was pending.
     if (navigation.isFocused()) navigation.dispatch(action);
   }
@@ -62,24 +61,11 @@ export function VehicleEditor({ initialSettings, initialUnit }: VehicleEditorPro
     closeEditor(StackActions.popToTop());
   }
 
-  const header = (
-    <>
-      <Header
-        title={loadedUnit ? "Edit vehicle" : "Add vehicle"}
-        onClose={() => navigation.goBack()}
-      />
-      <OfflineEditStrip />
-      {latestVehicle?.deletedAt ? (
-        <NoticeStrip variant="error" message="This vehicle was deleted, so it can't be saved." />
-      ) : null}
-    </>
-  );
-
   return (
     <>
       <VehicleForm
         key={loadedUnit?.vehicle.updatedAt}
-        header={header}
+        header={<EditorHeader isNewVehicle={!loadedUnit} isDeleted={isDeleted} />}
         initialSettings={loadedUnit?.vehicle ?? initialSettings}
         loadedUnit={loadedUnit}
         isCoupled={isCoupled}
@@ -109,9 +95,9 @@ export function VehicleEditor({ initialSettings, initialUnit }: VehicleEditorPro
         />
       )}
       <DiscardSheet
-        isOpen={discardPrompt.isOpen}
-        onConfirm={discardPrompt.confirmDiscard}
-        onClose={discardPrompt.closePrompt}
+        isOpen={leavePrompt.isOpen}
+        onConfirm={leavePrompt.confirmLeave}
+        onClose={leavePrompt.closePrompt}
       />
     </>
   );

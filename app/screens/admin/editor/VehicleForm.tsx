@@ -2,7 +2,6 @@ import { yupResolver } from "@hookform/resolvers/yup";
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from "react";
 import { FormProvider, useForm, useWatch, type FieldErrors } from "react-hook-form";
 import { StyleSheet, View, type ScrollView } from "react-native";
-import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { SectionLabel } from "@/components/SectionLabel";
@@ -17,6 +16,7 @@ import { IdentityFields } from "./IdentityFields";
 import { LimitFields } from "./LimitFields";
 import { ReleaseNotice } from "./ReleaseNotice";
 import { ReleaseSensorsSheet } from "./ReleaseSensorsSheet";
+import { SaveFooter } from "./SaveFooter";
 import { TypeField } from "./TypeField";
 import {
   createVehicleSchema,
@@ -47,10 +47,10 @@ export function VehicleForm({
   onDirtyChange,
   children,
 }: VehicleFormProps): ReactNode {
-  const units = useDisplayUnits();
+  const displayUnits = useDisplayUnits();
   const form = useForm<VehicleValues>({
-    resolver: yupResolver(createVehicleSchema(units)),
-    defaultValues: formatVehicleValues(initialSettings, units),
+    resolver: yupResolver(createVehicleSchema(displayUnits)),
+    defaultValues: formatVehicleValues(initialSettings, displayUnits),
   });
   const { isDirty, isSubmitting } = form.formState;
   const axles = useWatch({ control: form.control, name: "axles" });
@@ -70,7 +70,7 @@ export function VehicleForm({
 
   async function saveValues(values: VehicleValues): Promise<void> {
     try {
-      await onSubmit(parseVehicleValues(values, units));
+      await onSubmit(parseVehicleValues(values, displayUnits));
     } catch (error) {
       const errorCode = getErrorCode(error);
       if (errorCode !== "duplicateUnitNumber") return setSaveErrorCode(errorCode);
@@ -92,21 +92,13 @@ export function VehicleForm({
   }
 
   const footer = (
-    <>
-      {saveErrorCode && (
-        <Notice
-          variant="error"
-          title="Not saved"
-          message={ERROR_MESSAGES[saveErrorCode]}
-          onDismiss={() => setSaveErrorCode(null)}
-        />
-      )}
-      <Button
-        label={loadedUnit ? "Save changes" : "Save and assign sensors"}
-        isBusy={isSubmitting}
-        onPress={() => submitForm(releasedSensors.length > 0 ? requestRelease : saveValues)}
-      />
-    </>
+    <SaveFooter
+      isNewVehicle={!loadedUnit}
+      isBusy={isSubmitting}
+      errorCode={saveErrorCode}
+      onDismissError={() => setSaveErrorCode(null)}
+      onSave={() => submitForm(releasedSensors.length > 0 ? requestRelease : saveValues)}
+    />
   );
 
   return (

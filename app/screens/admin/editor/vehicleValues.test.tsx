@@ -44,14 +44,19 @@ test("a cold pressure sets both pressure limits and keeps the typed temperature"
   expect(parseLimitsValues(values, UNITS)).toEqual({ lowKpa: 682.6, highKpa: 948, highTempC: 80 });
 });
 
-test("normalizes the text fields and stores blank ones as null", () => {
-  const values = { ...VALUES, unitNumber: " T-1 ", vin: "3akjhhdr1 ns900137", make: " " };
+test("normalizes the unit number and the VIN", () => {
+  const values = { ...VALUES, unitNumber: " T-1 ", vin: "3akjhhdr1 ns900137" };
+
   expect(parseVehicleValues(values, UNITS)).toMatchObject({
     unitNumber: "T-1",
     vin: "3AKJHHDR1NS900137",
-    make: null,
-    year: null,
   });
+});
+
+test("stores blank fields as null", () => {
+  const values = { ...VALUES, make: " ", year: "" };
+
+  expect(parseVehicleValues(values, UNITS)).toMatchObject({ make: null, year: null });
 });
 
 test.each([

@@ -30,7 +30,10 @@ export interface VehicleValues extends DecodableValues, LimitsFormValues {
   axles: Axle[];
 }
 
-export function formatVehicleValues(settings: VehicleSettings, units: DisplayUnits): VehicleValues {
+export function formatVehicleValues(
+  settings: VehicleSettings,
+  displayUnits: DisplayUnits,
+): VehicleValues {
   return {
     type: settings.type,
     unitNumber: settings.unitNumber,
@@ -39,11 +42,14 @@ export function formatVehicleValues(settings: VehicleSettings, units: DisplayUni
     model: settings.model ?? "",
     year: settings.year?.toString() ?? "",
     axles: settings.axles,
-    limits: formatLimitsValues(settings.defaultLimits, units),
+    limits: formatLimitsValues(settings.defaultLimits, displayUnits),
   };
 }
 
-export function parseVehicleValues(values: VehicleValues, units: DisplayUnits): VehicleSettings {
+export function parseVehicleValues(
+  values: VehicleValues,
+  displayUnits: DisplayUnits,
+): VehicleSettings {
   return {
     type: values.type,
     unitNumber: values.unitNumber.trim(),
@@ -52,7 +58,7 @@ export function parseVehicleValues(values: VehicleValues, units: DisplayUnits): 
     model: values.model.trim() || null,
     year: parseDecimal(values.year),
     axles: values.axles,
-    defaultLimits: parseLimitsValues(values.limits, units),
+    defaultLimits: parseLimitsValues(values.limits, displayUnits),
   };
 }
 
@@ -68,7 +74,7 @@ export function mergeDecodedVin(values: DecodableValues, decodedVin: DecodedVin)
   };
 }
 
-export function createVehicleSchema(units: DisplayUnits): ObjectSchema<VehicleValues> {
+export function createVehicleSchema(displayUnits: DisplayUnits): ObjectSchema<VehicleValues> {
   return object({
     type: mixed<VehicleType>().defined(),
     unitNumber: createTextSchema(validateUnitNumber),
@@ -77,6 +83,6 @@ export function createVehicleSchema(units: DisplayUnits): ObjectSchema<VehicleVa
     model: createTextSchema(validateMakeOrModel),
     year: createTextSchema(validateYear),
     axles: mixed<Axle[]>().defined(),
-    limits: createLimitsSchema(units),
+    limits: createLimitsSchema(displayUnits),
   });
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import type { RowEdges } from "@/app/screens/admin/shared/RowList";
+import type { RowEdges } from "@/components/ListCell/rowEdges";
 import { ListRow } from "@/components/ListRow";
 import { formatDateTime } from "@/domain/dateText";
 import type { RotationLog } from "@/domain/model";

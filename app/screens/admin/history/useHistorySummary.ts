@@ -1,25 +1,15 @@
-import { useCallback, useEffect, useMemo } from "react";
-import type { WatchItems } from "@/app/screens/admin/shared/PagedList";
+import { useCallback } from "react";
 import type { Alarm, RotationLog } from "@/domain/model";
+import { useListQuery, type WatchItems } from "@/hooks/useListQuery";
 import { useAdminServices } from "@/hooks/useServices";
 import { useStoreValue } from "@/hooks/useStoreValue";
 import { countItems, formatLimitedCount } from "@/services/oversight/limitedCount";
-import { LiveQuery } from "@/services/runtime/LiveQuery";
 
 /** Bounds the documents that opening a tire map reads. */
 const COUNT_LIMIT = 10;
 
 function useCountLabel<Item>(singular: string, watchItems: WatchItems<Item>): string | undefined {
-  const services = useAdminServices();
-  const query = useMemo(
-    () =>
-      new LiveQuery<Item[]>(services, {
-        name: `${singular} count`,
-        subscribe: (observer) => watchItems(COUNT_LIMIT, observer),
-      }),
-    [services, singular, watchItems],
-  );
-  useEffect(() => query.startQuery(), [query]);
+  const query = useListQuery(`${singular} count`, watchItems, COUNT_LIMIT);
   const items = useStoreValue(query.store, ({ value }) => value);
   return items && formatLimitedCount(countItems(items, COUNT_LIMIT), singular);
 }

@@ -1,25 +1,17 @@
 import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import type { FlatList } from "react-native";
-import { ListControls } from "@/app/screens/admin/shared/ListControls";
 import { RowList } from "@/app/screens/admin/shared/RowList";
 import { useOpenAlarmCounts } from "@/app/screens/admin/shared/useOpenAlarmCounts";
 import { useUserNames } from "@/app/screens/admin/shared/useUserNames";
 import { EmptyState } from "@/components/EmptyState";
-import { SearchField } from "@/components/Form/SearchField";
-import { SegmentedControl } from "@/components/Form/SegmentedControl";
 import { NoticeStrip } from "@/components/NoticeStrip";
 import { hasMissingSensors } from "@/domain/sensorCoverage";
 import { formatVehicleAlarmCount } from "@/services/oversight/alarmCounts";
 import { searchUnits, type FleetUnit } from "@/services/fleet/FleetCache";
-import { groupUnitsByType, type TypeFilter } from "@/services/oversight/groupUnitsByType";
+import { groupUnitsByType } from "@/services/oversight/groupUnitsByType";
 import { MissingSensorsFilter } from "./MissingSensorsFilter";
+import { VehicleFilterControls, type VehicleFilter } from "./VehicleFilterControls";
 import { VehicleRow } from "./VehicleRow";
-
-interface VehicleFilter {
-  query: string;
-  type: TypeFilter;
-  isIncompleteOnly: boolean;
-}
 
 const EMPTY_FILTER: VehicleFilter = { query: "", type: "all", isIncompleteOnly: false };
 
@@ -50,23 +42,7 @@ export function VehicleList({ units, isRefreshing, onRefresh }: VehicleListProps
       {alarmCounts?.total.isExact === false && (
         <NoticeStrip message="Only the newest alarms have badges. The Alarms tab lists them all." />
       )}
-      <ListControls>
-        <SearchField
-          placeholder="Search unit number"
-          value={filter.query}
-          onChangeText={(query) => setFilter({ ...filter, query })}
-        />
-        <SegmentedControl<TypeFilter>
-          accessibilityLabel="Vehicle type"
-          options={[
-            { value: "all", label: `All ${matches.all.length}` },
-            { value: "tractor", label: `Tractors ${matches.tractor.length}` },
-            { value: "trailer", label: `Trailers ${matches.trailer.length}` },
-          ]}
-          value={filter.type}
-          onChange={(type) => setFilter({ ...filter, type })}
-        />
-      </ListControls>
+      <VehicleFilterControls filter={filter} matches={matches} onChange={setFilter} />
       <RowList
         ref={listRef}
         items={matches[filter.type]}

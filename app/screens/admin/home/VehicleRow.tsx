@@ -1,11 +1,11 @@
 import { memo, type ComponentProps, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAdminNavigation } from "@/app/navigation/adminRoutes";
-import type { RowEdges } from "@/app/screens/admin/shared/RowList";
 import { Badge } from "@/components/Badge";
 import { Icon, VEHICLE_ICONS } from "@/components/Icon";
 import { IconTile } from "@/components/IconTile";
 import { CELL_PADDING, ListCell } from "@/components/ListCell";
+import type { RowEdges } from "@/components/ListCell/rowEdges";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { SPACING } from "@/constants/spacing";

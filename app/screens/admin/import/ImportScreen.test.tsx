@@ -24,7 +24,7 @@ async function chooseFile(...lines) {
   await runAction(() => app.clock.advanceTime(100));
 }
 
-async function startHeldImport() {
+async function startBlockedImport() {
   await chooseFile(HEADER, ...TEN_TRAILER_LINES);
   app.connection.setFault("unresponsive");
   await pressControl("Add 10 vehicles");
@@ -75,7 +75,7 @@ test("lists a row that the server refused with its cause", async () => {
 });
 
 test("offers only what is missing after a stop", async () => {
-  await startHeldImport();
+  await startBlockedImport();
   await pressControl("Stop");
   await runAction(() => app.connection.setFault("none"));
   await pressControl("Continue import");
@@ -91,7 +91,7 @@ test("reports an interruption when the phone goes offline", async () => {
 
 test("keeps the screen awake once the import starts", async () => {
   expect(useKeepAwake).not.toHaveBeenCalled();
-  await startHeldImport();
+  await startBlockedImport();
   expect(useKeepAwake).toHaveBeenCalled();
 });
 
@@ -99,7 +99,7 @@ test.each([
   ["Keep importing", 11],
   ["Stop and leave", 9],
 ])("answering the leave prompt with %p ends with %i vehicles", async (answer, expectedCount) => {
-  await startHeldImport();
+  await startBlockedImport();
   await pressControl("Back");
   await pressControl(answer);
   await runAction(() => app.connection.setFault("none"));

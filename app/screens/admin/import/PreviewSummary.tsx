@@ -15,14 +15,14 @@ interface PreviewSummaryProps {
 
 export function PreviewSummary({ fileName, plan, onChooseFile }: PreviewSummaryProps): ReactNode {
   const { newVehicles, existingVehicles, ignoredColumns } = plan;
-  const vehicleCount = formatCount(newVehicles.length + existingVehicles.length, "vehicle");
-  const sensorCount = formatCount(plan.newSensorCount + plan.existingSensorCount, "sensor");
+  const vehicleCountText = formatCount(newVehicles.length + existingVehicles.length, "vehicle");
+  const sensorCountText = formatCount(plan.newSensorCount + plan.existingSensorCount, "sensor");
   return (
     <>
       <ListGroup>
         <ListRow
           title={fileName}
-          subtitle={`${vehicleCount}, ${sensorCount}`}
+          subtitle={`${vehicleCountText}, ${sensorCountText}`}
           icon="file-table-outline"
           control={
             <Button

@@ -1,8 +1,7 @@
-import { usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useKeepAwake } from "expo-keep-awake";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { useAdminNavigation } from "@/app/navigation/adminRoutes";
+import { useLeavePrompt } from "@/app/screens/admin/shared/useLeavePrompt";
 import { Button } from "@/components/Button";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { EmptyState } from "@/components/EmptyState";
@@ -15,11 +14,9 @@ import { AddedCounts } from "./AddedCounts";
 import { ImportHeader } from "./ImportHeader";
 
 export function ProgressStep({ plan, run }: { plan: ImportPlan; run: ImportRun }): ReactNode {
-  const navigation = useAdminNavigation();
   const progress = useStoreState(run.store);
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
+  const leavePrompt = useLeavePrompt(true);
   useKeepAwake("import", { suppressDeactivateWarnings: true });
-  usePreventRemove(true, ({ data }) => setLeaveAction(data.action));
 
   return (
     <Screen
@@ -45,18 +42,16 @@ export function ProgressStep({ plan, run }: { plan: ImportPlan; run: ImportRun }
         accessibilityLabel="Import progress"
       />
       <AddedCounts plan={plan} progress={progress} />
-      {leaveAction && (
-        <ConfirmSheet
-          isOpen
-          title="Stop the import?"
-          message="What has been added stays. Import the same file later to add the rest."
-          confirmLabel="Stop and leave"
-          cancelLabel="Keep importing"
-          variant="destructive"
-          onConfirm={() => navigation.dispatch(leaveAction)}
-          onClose={() => setLeaveAction(null)}
-        />
-      )}
+      <ConfirmSheet
+        isOpen={leavePrompt.isOpen}
+        title="Stop the import?"
+        message="What has been added stays. Import the same file later to add the rest."
+        confirmLabel="Stop and leave"
+        cancelLabel="Keep importing"
+        variant="destructive"
+        onConfirm={leavePrompt.confirmLeave}
+        onClose={leavePrompt.closePrompt}
+      />
     </Screen>
   );
 }

@@ -1,14 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
+import type { RowEdges } from "@/components/ListCell/rowEdges";
 import { QueryPlaceholder } from "@/components/QueryPlaceholder";
 import { SPACING } from "@/constants/spacing";
+import type { WatchItems } from "@/hooks/useListQuery";
 import { usePagedQuery } from "@/hooks/usePagedQuery";
 import { useTheme } from "@/hooks/useTheme";
-import type { Observer, Unsubscribe } from "@/services/ports/subscription";
-import { RowList, type RowEdges } from "./RowList";
+import { RowList } from "./RowList";
 import { StaleListStrip } from "./StaleListStrip";
-
-export type WatchItems<Item> = (limit: number, observer: Observer<Item[]>) => Unsubscribe;
 
 interface PagedListProps<Item> {
   /** What is listed, in lower case: "alarms". */

@@ -1,15 +1,9 @@
 import type { ReactElement, ReactNode, Ref } from "react";
-import { FlatList, RefreshControl, StyleSheet, type FlatListProps } from "react-native";
+import { FlatList, StyleSheet, type FlatListProps } from "react-native";
+import { getRowEdges, type RowEdges } from "@/components/ListCell/rowEdges";
+import { ThemedRefreshControl } from "@/components/ThemedRefreshControl";
+import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { SPACING } from "@/constants/spacing";
-import { useTheme } from "@/hooks/useTheme";
-
-/** In screen heights. It bounds the rows that a search keystroke can render. */
-const WINDOW_SIZE = 3;
-
-export interface RowEdges {
-  isFirst: boolean;
-  isLast: boolean;
-}
 
 interface RowListProps<Item> extends Omit<FlatListProps<Item>, "data" | "renderItem"> {
   items: readonly Item[] | undefined;
@@ -27,26 +21,17 @@ export function RowList<Item>({
   contentContainerStyle,
   ...listProps
 }: RowListProps<Item>): ReactNode {
-  const { colors } = useTheme();
   return (
     <FlatList
       data={items}
-      renderItem={({ item, index }) =>
-        renderRow(item, { isFirst: index === 0, isLast: index === items.length - 1 })
-      }
-      windowSize={WINDOW_SIZE}
+      renderItem={({ item, index }) => renderRow(item, getRowEdges(index, items.length))}
+      windowSize={LIST_WINDOW_SIZE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, contentContainerStyle]}
       refreshControl={
         onRefresh ? (
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={onRefresh}
-            tintColor={colors.brand}
-            colors={[colors.brand]}
-            progressBackgroundColor={colors.surface}
-          />
+          <ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
         ) : undefined
       }
       {...listProps}

@@ -18,11 +18,11 @@ function describeAxleLimits(axles: readonly Axle[]): string {
 }
 
 export function LimitsRow({ vehicle, onPress }: LimitsRowProps): ReactNode {
-  const units = useDisplayUnits();
+  const displayUnits = useDisplayUnits();
   return (
     <ListRow
       icon="gauge"
-      title={formatLimits(vehicle.defaultLimits, units)}
+      title={formatLimits(vehicle.defaultLimits, displayUnits)}
       subtitle={describeAxleLimits(vehicle.axles)}
       hasChevron
       onPress={onPress}

@@ -5,26 +5,21 @@ import { ProgressBar } from "@/components/ProgressBar";
 import { Text } from "@/components/Text";
 import { SPACING } from "@/constants/spacing";
 import type { Unit } from "@/domain/model";
-import { listPositions } from "@/domain/positions";
+import { getSensorCoverage } from "@/domain/sensorCoverage";
 
 export function SensorProgress({ unit }: { unit: Unit }): ReactNode {
-  const positions = listPositions(unit.vehicle.axles);
-  const boundCount = positions.filter((position) => unit.sensors[position]).length;
+  const { sensorCount, tireCount } = getSensorCoverage(unit);
   return (
     <Card variant="filled" style={styles.card}>
       <View style={styles.row}>
         <Text variant="detail" weight="bold">
-          {boundCount} of {positions.length} sensors assigned
+          {sensorCount} of {tireCount} sensors assigned
         </Text>
         <Text variant="label" color="textSecondary">
-          {boundCount < positions.length ? "Tap a tire to assign" : "Tap one to change"}
+          {sensorCount < tireCount ? "Tap a tire to assign" : "Tap one to change"}
         </Text>
       </View>
-      <ProgressBar
-        value={boundCount}
-        max={positions.length}
-        accessibilityLabel="Sensors assigned"
-      />
+      <ProgressBar value={sensorCount} max={tireCount} accessibilityLabel="Sensors assigned" />
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { SectionList, StyleSheet } from "react-native";
 import { ConnectionBadge } from "@/app/screens/driver/status/ConnectionBadge";
 import { EmptyState } from "@/components/EmptyState";
 import { Header } from "@/components/Header";
+import { getRowEdges } from "@/components/ListCell/rowEdges";
 import { NoticeStrip } from "@/components/NoticeStrip";
 import { QueryPlaceholder } from "@/components/QueryPlaceholder";
 import { Screen } from "@/components/Screen";
@@ -67,8 +68,7 @@ export function DriverAlarmsScreen(): ReactNode {
             now={now}
             isOpen={section.key === "Open"}
             isQueued={queuedIds.has(item.id)}
-            isFirst={index === 0}
-            isLast={index === section.data.length - 1}
+            {...getRowEdges(index, section.data.length)}
           />
         )}
         ListEmptyComponent={

@@ -1,9 +1,10 @@
 import { useCallback } from "react";
 import type { Alarm } from "@/domain/model";
+import { listPastAlarms } from "@/domain/pastAlarms";
+import type { WatchItems } from "@/hooks/useListQuery";
 import { usePagedQuery, type PagedQuery } from "@/hooks/usePagedQuery";
 import { useDriverServices } from "@/hooks/useServices";
 import { useStoreValue } from "@/hooks/useStoreValue";
-import type { Observer } from "@/services/ports/subscription";
 
 interface DriverAlarms {
   /** Worst first. */
@@ -17,9 +18,8 @@ interface DriverAlarms {
 /** Merges the server's records with this phone's, which are newer and also exist offline. */
 export function useDriverAlarms(): DriverAlarms {
   const { fleetRepository, monitoring, syncQueue, user } = useDriverServices();
-  const watchAlarms = useCallback(
-    (limit: number, observer: Observer<Alarm[]>) =>
-      fleetRepository.watchAlarms({ driverId: user.id }, limit, observer),
+  const watchAlarms = useCallback<WatchItems<Alarm>>(
+    (limit, observer) => fleetRepository.watchAlarms({ driverId: user.id }, limit, observer),
     [fleetRepository, user.id],
   );
   const query = usePagedQuery("driver alarms", watchAlarms);
@@ -30,15 +30,9 @@ export function useDriverAlarms(): DriverAlarms {
     (operation) => (operation.type === "saveAlarm" ? [operation.alarm] : []),
   );
 
-  const alarmsById = new Map(
-    [...(query.items ?? []), ...queuedAlarms].map((alarm) => [alarm.id, alarm]),
-  );
-  for (const alarm of openAlarms) alarmsById.delete(alarm.id);
   return {
     openAlarms,
-    pastAlarms: [...alarmsById.values()].sort(
-      (first, second) => Date.parse(second.raisedAt) - Date.parse(first.raisedAt),
-    ),
+    pastAlarms: listPastAlarms({ serverAlarms: query.items ?? [], queuedAlarms, openAlarms }),
     queuedIds: new Set(queuedAlarms.map((alarm) => alarm.id)),
     query,
   };

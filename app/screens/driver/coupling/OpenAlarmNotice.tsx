@@ -7,15 +7,15 @@ import { listSnapshots } from "@/services/monitor/TireStores";
 
 interface OpenAlarmNoticeProps {
   /** The units that stay coupled. */
-  keptVehicleIds?: readonly string[];
+  retainedVehicleIds?: readonly string[];
 }
 
 /** Warns of the open alarms on the units that the driver is about to uncouple, if there are any. */
-export function OpenAlarmNotice({ keptVehicleIds = [] }: OpenAlarmNoticeProps): ReactNode {
+export function OpenAlarmNotice({ retainedVehicleIds = [] }: OpenAlarmNoticeProps): ReactNode {
   const { units } = useStoreState(useDriverServices().monitoring.tires.store);
   const tires = units
     .flatMap(listSnapshots)
-    .filter((tire) => tire.hasOpenAlarm && !keptVehicleIds.includes(tire.vehicleId));
+    .filter((tire) => tire.hasOpenAlarm && !retainedVehicleIds.includes(tire.vehicleId));
   if (tires.length === 0) return null;
   const unitNumbers = [...new Set(tires.map((tire) => tire.unitNumber))];
   return (

@@ -48,7 +48,7 @@ export function PickTrailersScreen({
       );
     }
     if (errorMessage) return <Notice variant="error" message={errorMessage} />;
-    return <OpenAlarmNotice keptVehicleIds={vehicleIds} />;
+    return <OpenAlarmNotice retainedVehicleIds={vehicleIds} />;
   }
 
   const header = (

@@ -1,7 +1,10 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
-import { RefreshControl, SectionList, StyleSheet, View } from "react-native";
+import { SectionList, StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
+import { getRowEdges } from "@/components/ListCell/rowEdges";
 import { SectionLabel } from "@/components/SectionLabel";
+import { ThemedRefreshControl } from "@/components/ThemedRefreshControl";
+import { LIST_WINDOW_SIZE } from "@/constants/lists";
 import { RADII, SPACING } from "@/constants/spacing";
 import type { Unit, VehicleType } from "@/domain/model";
 import { useTheme } from "@/hooks/useTheme";
@@ -65,25 +68,17 @@ export function UnitList(props: UnitListProps): ReactNode {
               section.key === "nearby" ? nearby.statuses.get(unit.vehicle.id) : undefined
             }
             ordinal={selectedIds.indexOf(unit.vehicle.id) + 1}
-            isFirst={index === 0}
-            isLast={index === section.data.length - 1}
+            {...getRowEdges(index, section.data.length)}
             isDisabled={props.isDisabled}
             onSelect={props.onSelect}
           />
         )}
         ListEmptyComponent={props.emptyState}
         refreshControl={
-          <RefreshControl
-            refreshing={props.isRefreshing}
-            tintColor={colors.brand}
-            colors={[colors.brand]}
-            progressBackgroundColor={colors.surface}
-            onRefresh={props.onRefresh}
-          />
+          <ThemedRefreshControl refreshing={props.isRefreshing} onRefresh={props.onRefresh} />
         }
         initialNumToRender={12}
-        // A small window bounds the rows that a search keystroke renders in a large fleet.
-        windowSize={3}
+        windowSize={LIST_WINDOW_SIZE}
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

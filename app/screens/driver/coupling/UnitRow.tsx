@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from "react";
 import { Badge } from "@/components/Badge";
 import { VEHICLE_ICONS } from "@/components/Icon";
+import type { RowEdges } from "@/components/ListCell/rowEdges";
 import { ListRow } from "@/components/ListRow";
 import { SelectionMark } from "@/components/SelectionMark";
 import { formatUnitRole } from "@/domain/couplings";
@@ -10,13 +11,11 @@ import { formatCount } from "@/domain/text";
 import { formatTireCount, formatYearAndMake, joinDetails } from "@/domain/vehicleText";
 import type { NearbyStatus } from "@/services/nearby/NearbyUnits";
 
-interface UnitRowProps {
+interface UnitRowProps extends RowEdges {
   unit: Unit;
   nearbyStatus: NearbyStatus | undefined;
   /** A selected trailer's order, from 1. It is 0 for any other unit. */
   ordinal: number;
-  isFirst: boolean;
-  isLast: boolean;
   isDisabled: boolean;
   onSelect: (vehicleId: string) => void;
 }
@@ -31,8 +30,8 @@ function describeUnit({ vehicle, sensors }: Unit, status: NearbyStatus | undefin
 
 function describeAbnormalTires({ abnormalCount, lowCount }: NearbyStatus): string | null {
   if (abnormalCount === 0) return null;
-  const tires = formatCount(abnormalCount, "tire");
-  return lowCount === abnormalCount ? `${tires} low` : `Check ${tires}`;
+  const tireCountText = formatCount(abnormalCount, "tire");
+  return lowCount === abnormalCount ? `${tireCountText} low` : `Check ${tireCountText}`;
 }
 
 export const UnitRow = memo(function UnitRow({

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { createLargeFleet } from "@/dev/fixtures/createLargeFleet";
 import { SEED_FLEET } from "@/dev/seed/logins";
-import { pressControl } from "@/tests/support/controlActions";
+import { pressControl, fillField } from "@/tests/support/controlActions";
 import { assignToOtherDriver, startDriverApp } from "@/tests/support/driverScreens";
 import { renderApp } from "@/tests/support/renderApp";
 import { runAction } from "@/tests/support/runAction";
@@ -21,10 +21,6 @@ function listUnitNumbers() {
   return screen
     .queryAllByLabelText(/^TR?-\d+,/)
     .map((row) => row.props.accessibilityLabel.split(",")[0]);
-}
-
-async function typeQuery(query) {
-  await runAction(() => fireEvent.changeText(screen.getByLabelText("Search unit number"), query));
 }
 
 async function toggleTrailers(...unitNumbers) {
@@ -52,18 +48,18 @@ describe("tractor step", () => {
   });
 
   test("filters by unit number", async () => {
-    await typeQuery("t 102");
+    await fillField("Search unit number", "t 102");
     expect(listUnitNumbers()).toEqual(["T-102"]);
   });
 
   test("explains a search that matches only a held tractor", async () => {
     await runAction(() => assignToOtherDriver(app, "t-101"));
-    await typeQuery("101");
+    await fillField("Search unit number", "101");
     expect(screen.getByText("T-101 is in use")).toBeVisible();
   });
 
   test("explains a search without a match", async () => {
-    await typeQuery("999");
+    await fillField("Search unit number", "999");
     expect(screen.getByText("No tractor found")).toBeVisible();
   });
 

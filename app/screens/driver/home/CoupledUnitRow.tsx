@@ -4,21 +4,11 @@ import { SUMMARY_APPEARANCE } from "@/app/screens/driver/status/summaryAppearanc
 import { Badge } from "@/components/Badge";
 import { VEHICLE_ICONS } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
-import type { Tone } from "@/constants/colors";
 import { formatUnitRole } from "@/domain/couplings";
 import { describeMissingSensors } from "@/domain/sensorCoverage";
 import type { Unit } from "@/domain/model";
 import type { TireSummary } from "@/domain/tireSummary";
 import { formatYearAndMake, joinDetails } from "@/domain/vehicleText";
-
-const LEVEL_TONES: Record<TireSummary["level"], Tone> = {
-  ok: "ok",
-  alarm: "alarm",
-  warn: "warn",
-  noSignal: "warn",
-  waiting: "neutral",
-  noSensors: "neutral",
-};
 
 /** These replace the count, which in red or amber would read as the number of faulty tires. */
 const LEVEL_LABELS: Partial<Record<TireSummary["level"], string>> = {
@@ -38,6 +28,7 @@ export function CoupledUnitRow({ unit, unitIndex, summary }: CoupledUnitRowProps
   const { vehicle } = unit;
   const warning = describeMissingSensors(unit);
   const level = summary?.level ?? "noSignal";
+  const { icon, badgeTone } = SUMMARY_APPEARANCE[level];
   const countText = summary && `${summary.reportingCount} of ${summary.boundCount}`;
   const statusText = summary ? `${summary.headline}, ${countText} reporting` : "not monitored";
   const roleName = formatUnitRole(unitIndex);
@@ -54,8 +45,8 @@ export function CoupledUnitRow({ unit, unitIndex, summary }: CoupledUnitRowProps
         level !== "noSensors" && (
           <Badge
             label={LEVEL_LABELS[level] ?? countText ?? "Off"}
-            tone={LEVEL_TONES[level]}
-            icon={level === "ok" ? undefined : SUMMARY_APPEARANCE[level].icon}
+            tone={badgeTone}
+            icon={level === "ok" ? undefined : icon}
           />
         )
       }

@@ -34,12 +34,12 @@ function getFlag({ state, reason, isWaiting, advisories }: TireSnapshot): string
   return advisories[0]?.type === "pressureLoss" ? undefined : `NEAR ${ALARM_FLAGS[reason]}`;
 }
 
-function formatAccessibilityLabel(tire: TireSnapshot, units: DisplayUnits): string {
+function formatAccessibilityLabel(tire: TireSnapshot, displayUnits: DisplayUnits): string {
   const { reading } = tire;
   const values = reading
     ? [
-        formatPressure(reading.kpa, units.pressureUnit),
-        formatTemperature(reading.tempC, units.tempUnit),
+        formatPressure(reading.kpa, displayUnits.pressureUnit),
+        formatTemperature(reading.tempC, displayUnits.tempUnit),
       ]
     : [];
   const advisories = tire.advisories.map(({ type }) => ADVISORY_TITLES[type]);
@@ -48,17 +48,17 @@ function formatAccessibilityLabel(tire: TireSnapshot, units: DisplayUnits): stri
 
 export const LiveTile = memo(function LiveTile({ store }: { store: TireStore }): ReactNode {
   const navigation = useDriverNavigation();
-  const units = useDisplayUnits();
+  const displayUnits = useDisplayUnits();
   const tire = useStoreState(store);
   const { vehicleId, position, reading } = tire;
   const [advisory] = tire.advisories;
   return (
     <TireTile
       state={tire.state}
-      value={reading && formatPressureValue(reading.kpa, units.pressureUnit)}
+      value={reading && formatPressureValue(reading.kpa, displayUnits.pressureUnit)}
       caption={
         reading ? (
-          <ReadingCaption reading={reading} tempUnit={units.tempUnit} />
+          <ReadingCaption reading={reading} tempUnit={displayUnits.tempUnit} />
         ) : (
           <TileCaption>{formatTireStatus(tire)}</TileCaption>
         )
@@ -66,7 +66,7 @@ export const LiveTile = memo(function LiveTile({ store }: { store: TireStore }):
       flag={getFlag(tire)}
       advisoryFlag={advisory && ADVISORY_FLAGS[advisory.type]}
       hasOpenAlarm={tire.hasOpenAlarm}
-      accessibilityLabel={formatAccessibilityLabel(tire, units)}
+      accessibilityLabel={formatAccessibilityLabel(tire, displayUnits)}
       onPress={() => navigation.navigate("TireDetail", { vehicleId, position })}
     />
   );

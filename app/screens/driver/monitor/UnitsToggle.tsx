@@ -10,9 +10,9 @@ import { useServices } from "@/hooks/useServices";
 
 export function UnitsToggle(): ReactNode {
   const { prefs } = useServices();
-  const units = useDisplayUnits();
+  const displayUnits = useDisplayUnits();
   const [isOpen, setIsOpen] = useState(false);
-  const label = `${units.pressureUnit} · °${units.tempUnit}`;
+  const label = `${displayUnits.pressureUnit} · °${displayUnits.tempUnit}`;
 
   function selectUnit(changes: Partial<DisplayUnits>): void {
     prefs.updatePrefs(changes);
@@ -31,14 +31,14 @@ export function UnitsToggle(): ReactNode {
         <SegmentedControl
           accessibilityLabel="Pressure unit"
           options={PRESSURE_UNIT_OPTIONS}
-          value={units.pressureUnit}
+          value={displayUnits.pressureUnit}
           onChange={(pressureUnit) => selectUnit({ pressureUnit })}
         />
         <SectionLabel label="Temperature" />
         <SegmentedControl
           accessibilityLabel="Temperature unit"
           options={TEMP_UNIT_OPTIONS}
-          value={units.tempUnit}
+          value={displayUnits.tempUnit}
           onChange={(tempUnit) => selectUnit({ tempUnit })}
         />
       </Sheet>

@@ -5,9 +5,8 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { Header } from "@/components/Header";
 import { Screen } from "@/components/Screen";
+import { useIsCoupled } from "@/hooks/useDriverState";
 import { useScanBlocker } from "@/hooks/useScanBlocker";
-import { useDriverServices } from "@/hooks/useServices";
-import { useStoreValue } from "@/hooks/useStoreValue";
 import { AlertChecks } from "./AlertChecks";
 import { CheckResults } from "./CheckResults";
 import { TestAlertButton } from "./TestAlertButton";
@@ -15,10 +14,7 @@ import { type TestAlertResult, useAlertFindings } from "./useAlertFindings";
 
 export function PreTripScreen(): ReactNode {
   const navigation = useDriverNavigation();
-  const isCoupled = useStoreValue(
-    useDriverServices().coupling.store,
-    ({ current }) => current !== null,
-  );
+  const isCoupled = useIsCoupled();
   const blocker = useScanBlocker();
   const [testResult, setTestResult] = useState<TestAlertResult>("untested");
   const alertFindings = useAlertFindings(testResult);

@@ -21,23 +21,26 @@ const STATE_ICONS: Record<TireSnapshot["state"], IconName> = {
 };
 
 /** Formats the measurement that is at or near a limit, if there is one. */
-function formatMeasurement({ reading, reason }: TireSnapshot, units: DisplayUnits): string | null {
+function formatMeasurement(
+  { reading, reason }: TireSnapshot,
+  displayUnits: DisplayUnits,
+): string | null {
   if (!reading || !reason || reason === "noSignal") return null;
-  if (reason === "temp") return formatTemperature(reading.tempC, units.tempUnit);
-  return formatPressure(reading.kpa, units.pressureUnit);
+  if (reason === "temp") return formatTemperature(reading.tempC, displayUnits.tempUnit);
+  return formatPressure(reading.kpa, displayUnits.pressureUnit);
 }
 
 export function TireFindingRow({ tireStore }: { tireStore: TireStore }): ReactNode {
   const navigation = useDriverNavigation();
   const tire = useStoreState(tireStore);
-  const units = useDisplayUnits();
+  const displayUnits = useDisplayUnits();
   const { vehicleId, position } = tire;
   const [mainFinding, ...otherFindings] = listTireFindings(tire);
   return (
     <ListRow
       icon={STATE_ICONS[tire.state]}
       iconTone={tire.hasOpenAlarm ? "alarm" : "warn"}
-      title={joinDetails(mainFinding, formatMeasurement(tire, units))}
+      title={joinDetails(mainFinding, formatMeasurement(tire, displayUnits))}
       subtitle={formatTireLocation(tire)}
       warning={joinDetails(...otherFindings)}
       hasChevron

@@ -1,6 +1,7 @@
 import { usePermissionProblem } from "@/app/screens/permissions/usePermissionProblem";
 import type { IconName } from "@/components/Icon";
 import { formatCount } from "@/domain/text";
+import { useBackgroundLimits } from "@/hooks/useDriverState";
 import { useDriverServices } from "@/hooks/useServices";
 import { useStoreValue } from "@/hooks/useStoreValue";
 
@@ -33,15 +34,11 @@ const FINDINGS = {
 
 /** Returns each reason why the driver could miss an alert. */
 export function useAlertFindings(testResult: TestAlertResult): AlertFinding[] {
-  const { dongle, monitoring, prefs } = useDriverServices();
+  const { dongle, prefs } = useDriverServices();
   const permissionProblem = usePermissionProblem();
   const isMuted = useStoreValue(prefs.store, (state) => state.volume === 0);
   const dongleStatus = useStoreValue(dongle.store, (state) => state.status);
-  const hasTaskFailed = useStoreValue(monitoring.backgroundTask.store, (state) => state.hasFailed);
-  const foregroundOnlyCount = useStoreValue(
-    monitoring.tires.store,
-    (state) => state.summary.foregroundOnlyCount,
-  );
+  const { hasTaskFailed, foregroundOnlyCount } = useBackgroundLimits();
 
   const findings: AlertFinding[] = [];
   if (isMuted) findings.push(FINDINGS.muted);

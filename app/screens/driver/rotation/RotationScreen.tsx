@@ -9,10 +9,10 @@ import { Text } from "@/components/Text";
 import { TireMap } from "@/components/TireMap";
 import { showToast } from "@/components/Toast";
 import { formatUnitRole } from "@/domain/couplings";
-import type { Position } from "@/domain/model";
 import { useDriverServices } from "@/hooks/useServices";
 import { useStoreValue } from "@/hooks/useStoreValue";
 import { RotationPreview } from "./RotationPreview";
+import { useRotationSelection } from "./useRotationSelection";
 
 const SELECTION_FLAGS = ["FROM", "TO"];
 
@@ -23,29 +23,20 @@ export function RotationScreen({
   const { coupling, monitoring } = useDriverServices();
   const units = useStoreValue(monitoring.tires.store, (state) => state.units);
   const [vehicleId, setVehicleId] = useState(params?.vehicleId);
-  const [tappedPositions, setTappedPositions] = useState<Position[]>(
-    params ? [params.position] : [],
-  );
   const unit = units.find(({ vehicle }) => vehicle.id === vehicleId) ?? units[0];
+  const { selection, selectPosition, clearSelection } = useRotationSelection(
+    unit?.sensors ?? {},
+    params?.position,
+  );
   if (!unit) return null;
 
   const { vehicle, sensors } = unit;
-  // A selection counts only while its first position holds a sensor.
-  const selection = sensors[tappedPositions[0] ?? ""] ? tappedPositions : [];
   const [fromPosition, toPosition] = selection;
   const isMove = toPosition !== undefined && !sensors[toPosition];
 
   function selectUnit(nextVehicleId: string): void {
     setVehicleId(nextVehicleId);
-    setTappedPositions([]);
-  }
-
-  function selectPosition(position: Position): void {
-    if (selection.includes(position))
-      setTappedPositions(selection.slice(0, selection.indexOf(position)));
-    else if (fromPosition) setTappedPositions([fromPosition, position]);
-    else if (sensors[position]) setTappedPositions([position]);
-    else showToast("Start with a tire that has a sensor.", "info");
+    clearSelection();
   }
 
   function saveRotation(): void {
@@ -56,7 +47,7 @@ export function RotationScreen({
         ? `Moved ${fromPosition} to ${toPosition}`
         : `Swapped ${fromPosition} and ${toPosition}`,
     );
-    setTappedPositions([]);
+    clearSelection();
   }
 
   return (

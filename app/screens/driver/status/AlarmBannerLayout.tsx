@@ -1,14 +1,12 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
-import { useDriverServices } from "@/hooks/useServices";
-import { useStoreValue } from "@/hooks/useStoreValue";
+import { useHasOpenAlarm } from "@/hooks/useDriverState";
 import { DriverAlarmBanner } from "./DriverAlarmBanner";
 
 /** Puts the alarm banner below a stack screen. While it shows, it takes over the bottom inset. */
 export function AlarmBannerLayout({ children }: PropsWithChildren): ReactNode {
-  const { alarms } = useDriverServices().monitoring;
-  const hasAlarm = useStoreValue(alarms.store, (state) => state.alarms.length > 0);
+  const hasAlarm = useHasOpenAlarm();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.layout, hasAlarm && { paddingBottom: insets.bottom }]}>

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useDriverNavigation } from "@/app/navigation/driverRoutes";
 import { NoticeStrip } from "@/components/NoticeStrip";
 import { formatCount } from "@/domain/text";
+import { useBackgroundLimits } from "@/hooks/useDriverState";
 import { useDriverServices } from "@/hooks/useServices";
 import { useStoreValue } from "@/hooks/useStoreValue";
 
@@ -9,14 +10,10 @@ const LIMIT_TEXT = "Warnings only while open.";
 
 /** Names the most important reason why a warning could be missed with the screen off. */
 export function BackgroundNotice(): ReactNode {
-  const { monitoring, permissions } = useDriverServices();
+  const { permissions } = useDriverServices();
   const navigation = useDriverNavigation();
   const statuses = useStoreValue(permissions.store, (state) => state.report?.statuses);
-  const hasTaskFailed = useStoreValue(monitoring.backgroundTask.store, (state) => state.hasFailed);
-  const foregroundOnlyCount = useStoreValue(
-    monitoring.tires.store,
-    (state) => state.summary.foregroundOnlyCount,
-  );
+  const { hasTaskFailed, foregroundOnlyCount } = useBackgroundLimits();
   const action = { label: "Fix", onPress: () => navigation.navigate("Permissions") };
 
   if (!statuses) return null;
@@ -38,11 +35,11 @@ export function BackgroundNotice(): ReactNode {
     );
   }
   if (foregroundOnlyCount > 0) {
-    const sensors = formatCount(foregroundOnlyCount, "sensor sends", "sensors send");
+    const sensorCountText = formatCount(foregroundOnlyCount, "sensor sends", "sensors send");
     return (
       <NoticeStrip
         variant="warn"
-        message={`${LIMIT_TEXT} ${sensors} a signal that a locked phone cannot pick up.`}
+        message={`${LIMIT_TEXT} ${sensorCountText} a signal that a locked phone cannot pick up.`}
       />
     );
   }

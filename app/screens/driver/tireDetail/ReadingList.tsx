@@ -2,6 +2,7 @@ import { format } from "date-fns/format";
 import type { ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { ListCell } from "@/components/ListCell";
+import { getRowEdges } from "@/components/ListCell/rowEdges";
 import { Text } from "@/components/Text";
 import { SPACING } from "@/constants/spacing";
 import { formatPressure, formatTemperature } from "@/domain/measurements";
@@ -66,7 +67,7 @@ export function ReadingList({ store }: { store: TireStore }): ReactNode {
         </ListCell>
       }
       renderItem={({ item, index }) => (
-        <ListCell accessible isFirst={index === 0} isLast={index === readings.length - 1}>
+        <ListCell accessible {...getRowEdges(index, readings.length)}>
           <ReadingColumns reading={item} limits={tire.limits} />
         </ListCell>
       )}

@@ -6,6 +6,7 @@ import { Header } from "@/components/Header";
 import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/Screen";
 import { formatPosition } from "@/domain/positions";
+import { useHasOpenAlarm } from "@/hooks/useDriverState";
 import { useDriverServices } from "@/hooks/useServices";
 import { useStoreValue } from "@/hooks/useStoreValue";
 import { ReadingList } from "./ReadingList";
@@ -18,11 +19,11 @@ export function TireDetailScreen({
   route,
 }: DriverScreenProps<"TireDetail">): ReactNode {
   const { vehicleId, position } = route.params;
-  const { alarms, tires } = useDriverServices().monitoring;
+  const { tires } = useDriverServices().monitoring;
   const unit = useStoreValue(tires.store, (state) =>
     state.units.find(({ vehicle }) => vehicle.id === vehicleId),
   );
-  const hasAlarmBanner = useStoreValue(alarms.store, (state) => state.alarms.length > 0);
+  const hasAlarmBanner = useHasOpenAlarm();
   const store = unit?.tireStores.get(position);
   const headerProps = { title: formatPosition(position), onBack: () => navigation.goBack() };
   const openRotation = (): void => navigation.navigate("Rotation", { vehicleId, position });

@@ -5,7 +5,6 @@ import type { IconName } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { TONE_COLORS, type Tone } from "@/constants/colors";
 import { SPACING } from "@/constants/spacing";
-import { MAX_COMPACT_FONT_SCALE } from "@/constants/typography";
 import { formatDuration } from "@/domain/dateText";
 import { formatPressureValue } from "@/domain/measurements";
 import type { Reading } from "@/domain/model";
@@ -46,7 +45,7 @@ export function TireHeadline({ tire, readings, now }: TireDetailProps): ReactNod
       </Text>
       <View style={styles.row}>
         <View accessible style={styles.pressure}>
-          <Text variant="readingLarge" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          <Text variant="readingLarge" color={color}>
             {reading ? formatPressureValue(reading.kpa, pressureUnit) : "–"}
           </Text>
           <Text weight="semibold" color={color}>

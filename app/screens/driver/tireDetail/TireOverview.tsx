@@ -9,39 +9,41 @@ import { Text } from "@/components/Text";
 import { SPACING } from "@/constants/spacing";
 import { formatLimits } from "@/domain/limits";
 import { formatTemperature } from "@/domain/measurements";
+import { listAlarmReasons } from "@/domain/tireState";
 import { hasAdvisory } from "@/domain/tireSummary";
 import { ADVISORY_TITLES, explainAdvisory, formatHotTireHint } from "@/domain/tireText";
 import { useDisplayUnits } from "@/hooks/usePrefs";
 import { TireHeadline, type TireDetailProps } from "./TireHeadline";
 
 export function TireOverview({ tire, readings, now }: TireDetailProps): ReactNode {
-  const units = useDisplayUnits();
+  const displayUnits = useDisplayUnits();
   const { reading, limits } = tire;
+  const alarmReasons = reading ? listAlarmReasons(reading, limits) : [];
   return (
     <View style={styles.overview}>
       <TireHeadline tire={tire} readings={readings} now={now} />
-      {reading && reading.kpa > limits.highKpa && (
-        <Notice variant="error" message={formatHotTireHint(reading, units.tempUnit)} />
+      {reading && alarmReasons.includes("high") && (
+        <Notice variant="error" message={formatHotTireHint(reading, displayUnits.tempUnit)} />
       )}
       {tire.advisories.map((advisory) => (
         <Notice
           key={advisory.type}
           variant="warn"
           title={ADVISORY_TITLES[advisory.type]}
-          message={explainAdvisory(advisory, tire, units)}
+          message={explainAdvisory(advisory, tire, displayUnits)}
         />
       ))}
       <PressureChart
         readings={readings}
         limits={limits}
         now={now}
-        pressureUnit={units.pressureUnit}
+        pressureUnit={displayUnits.pressureUnit}
       />
       <View style={styles.stats}>
         <StatTile
           label="Temperature"
-          value={reading ? formatTemperature(reading.tempC, units.tempUnit) : "–"}
-          tone={reading && reading.tempC > limits.highTempC ? "alarm" : "neutral"}
+          value={reading ? formatTemperature(reading.tempC, displayUnits.tempUnit) : "–"}
+          tone={alarmReasons.includes("temp") ? "alarm" : "neutral"}
         />
         <StatTile label="Sensor" value={tire.sensorId ?? "–"} />
         <StatTile
@@ -55,7 +57,7 @@ export function TireOverview({ tire, readings, now }: TireDetailProps): ReactNod
           Limits
         </Text>
         <Text variant="detail" weight="semibold">
-          {formatLimits(limits, units)}
+          {formatLimits(limits, displayUnits)}
         </Text>
       </Card>
       <SectionLabel label="Last 30 minutes" />

@@ -1,29 +1,29 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useRef, useState } from "react";
 
-interface DiscardPrompt {
+interface LeavePrompt {
   isOpen: boolean;
   /** Performs the navigation that opened the prompt. */
-  confirmDiscard: () => void;
+  confirmLeave: () => void;
   closePrompt: () => void;
-  /** Lets the next navigation through, once the edits are saved or the vehicle is deleted. */
+  /** Lets the next navigation through without a prompt. */
   disablePrompt: () => void;
 }
 
-/** Intercepts every exit from the screen while `isDirty`, including Android back and iOS swipe. */
-export function useDiscardPrompt(isDirty: boolean): DiscardPrompt {
+/** Intercepts every exit while `needsConfirmation`, including Android back and iOS swipe. */
+export function useLeavePrompt(needsConfirmation: boolean): LeavePrompt {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isDisabledRef = useRef(false);
 
-  usePreventRemove(isDirty, ({ data }) => {
+  usePreventRemove(needsConfirmation, ({ data }) => {
     if (isDisabledRef.current) navigation.dispatch(data.action);
     else setBlockedAction(data.action);
   });
 
   return {
     isOpen: blockedAction !== null,
-    confirmDiscard: () => {
+    confirmLeave: () => {
       setBlockedAction(null);
       if (blockedAction) navigation.dispatch(blockedAction);
     },
