@@ -40,12 +40,7 @@ test("auto-learn without results", async ({ app, page }) => {
   await app.updatePhone({ permissions, isBluetoothOn: false });
   await captureScreen(page, "assign-auto-learn-bluetooth-off");
 
-  for (const sensorId of ["51D1F5", "8A0C33", "8A0D9E"]) {
-    await page.evaluate(
-      (id) => globalThis.simulator.sensors.getSensor(id).stopReporting(),
-      sensorId,
-    );
-  }
+  await app.callSensorMethod("stopReporting", "51D1F5", "8A0C33", "8A0D9E");
   await app.updatePhone({ isBluetoothOn: true });
   await captureScreen(page, "assign-auto-learn-listening");
   await app.updatePhone({ clockOffsetMs: SCAN_DURATION_MS });

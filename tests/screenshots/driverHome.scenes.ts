@@ -51,19 +51,13 @@ test("driver home", async ({ app, page }) => {
 test("pre-trip check", async ({ app, page }) => {
   const { sensors } = getSeedUnit("TR-5307");
   const silentIds = [sensors["A2-R-I"], sensors["A2-R-O"], sensors["A1-L-I"]];
-  await page.evaluate(
-    (ids) => ids.forEach((id) => globalThis.simulator.sensors.getSensor(id).stopReporting()),
-    silentIds,
-  );
+  await app.callSensorMethod("stopReporting", ...silentIds);
   await app.coupleUnits("t-101", "tr-5307");
   await app.pressButton("Pre-trip check");
   await page.getByText("5 of 8 OK").waitFor();
   await captureScreen(page, "pre-trip-checking");
 
-  await page.evaluate(
-    (ids) => ids.forEach((id) => globalThis.simulator.sensors.getSensor(id).restoreTire()),
-    silentIds,
-  );
+  await app.callSensorMethod("restoreTire", ...silentIds);
   await app.pressButton("Play a test alert");
   await captureScreen(page, "pre-trip-test-alert");
 

@@ -1,6 +1,7 @@
 import { captureScreen } from "@/tests/support/browser/captureScreen";
 import { test } from "@/tests/support/browser/fixtures";
 import { addFleetActivity } from "@/tests/support/browser/fleetActivity";
+import { openTireMap } from "@/tests/support/browser/vehicleActions";
 
 async function openActiveFleet(app) {
   await app.addUnits();
@@ -9,9 +10,9 @@ async function openActiveFleet(app) {
   await app.page.getByText("Dana Driver").waitFor();
 }
 
-async function openHistory(page, unitNumber) {
-  await page.getByRole("button", { name: unitNumber }).click();
-  await page.getByRole("button", { name: "History" }).click();
+async function openHistory(app, unitNumber) {
+  await openTireMap(app, unitNumber);
+  await app.page.getByRole("button", { name: "History" }).click();
 }
 
 test("admin home", async ({ app, page }) => {
@@ -68,7 +69,7 @@ test("fleet alarms", async ({ app, page }) => {
 
 test("vehicle history", async ({ app, page }) => {
   await openActiveFleet(app);
-  await openHistory(page, "T-106");
+  await openHistory(app, "T-106");
   await page.getByText("Leak detected").waitFor();
   await captureScreen(page, "admin-history-alarms");
 
@@ -79,7 +80,7 @@ test("vehicle history", async ({ app, page }) => {
   await app.pressButton("Back");
   await app.pressButton("Back");
   await page.getByRole("searchbox").fill("lowboy");
-  await openHistory(page, "TR-HEAVY-LOWBOY-0001");
+  await openHistory(app, "TR-HEAVY-LOWBOY-0001");
   await app.openTab("Rotations");
   await page.getByText("No rotations").waitFor();
   await captureScreen(page, "admin-history-empty");

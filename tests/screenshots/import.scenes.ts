@@ -17,8 +17,8 @@ const MIXED_FILE = [
 ].join("\n");
 const CLEAN_FILE = formatFleetCsv(createLargeFleet(8), { pressureUnit: "psi", tempUnit: "F" });
 
-/** Lets `allowedCount` vehicles be created, and holds the rest until the phone goes offline. */
-function holdVehicleWrites(page, allowedCount) {
+/** Lets `allowedCount` vehicles be created, and blocks the rest until the phone goes offline. */
+function blockVehicleWrites(page, allowedCount) {
   return page.evaluate((remainingCount) => {
     const { phone, services } = globalThis.simulator;
     const { adminRepository } = services.store.getState().userServices;
@@ -65,7 +65,7 @@ test("import progress", async ({ app, page }) => {
   await page.getByText("Import preview").waitFor();
   await captureScreen(page, "import-preview-new");
 
-  await holdVehicleWrites(page, 3);
+  await blockVehicleWrites(page, 3);
   await app.pressButton("Add 8 vehicles, 68 sensors");
   await page.getByText("28 of 68").waitFor();
   await captureScreen(page, "import-progress");

@@ -24,13 +24,6 @@ async function openTire(app, location) {
   await app.page.getByRole("button", { name: `${location}:` }).click();
 }
 
-function callSensor(app, sensorId, methodName) {
-  return app.page.evaluate(
-    ([id, name]) => globalThis.simulator.sensors.getSensor(id)[name](),
-    [sensorId, methodName],
-  );
-}
-
 function skipMinutes(app, minutes) {
   return app.page.evaluate(
     (durationMs) => globalThis.simulator.skipTime(durationMs),
@@ -56,7 +49,7 @@ test("alarm lifecycle", async ({ app, page }) => {
   await skipMinutes(app, 25);
   await captureScreen(page, "monitor-ok");
 
-  await callSensor(app, sensorId, "startSlowLeak");
+  await app.callSensorMethod("startSlowLeak", sensorId);
   await skipMinutes(app, 4);
   await openTire(app, "Trailer 1, axle 2, left outer");
   await captureScreen(page, "tire-detail-losing-air");
@@ -68,10 +61,10 @@ test("alarm lifecycle", async ({ app, page }) => {
   await app.pressButton("Acknowledge");
   await captureScreen(page, "monitor-acknowledged");
   await app.overrideSensor(sensorId, { kpa: 745 });
-  await callSensor(app, sensorId, "stopReporting");
+  await app.callSensorMethod("stopReporting", sensorId);
   await captureScreen(page, "monitor-back-in-range");
 
-  await callSensor(app, sensorId, "restoreTire");
+  await app.callSensorMethod("restoreTire", sensorId);
   await app.overrideSensor("AB12CD", { kpa: 870, tempC: 68 });
   await captureScreen(page, "monitor-high-pressure");
   await app.updatePhone({ isOnline: false });
@@ -83,7 +76,7 @@ test("alarm lifecycle", async ({ app, page }) => {
 test("doubles", async ({ app, page }) => {
   await openMonitor(app, [TRACTOR, TRAILER, SECOND_TRAILER]);
   await app.updatePhone({ isOnline: false });
-  await callSensor(app, SECOND_TRAILER.sensors["A1-R-I"], "stopReporting");
+  await app.callSensorMethod("stopReporting", SECOND_TRAILER.sensors["A1-R-I"]);
   await skipMinutes(app, 14);
   await captureScreen(page, "monitor-doubles-offline");
 
@@ -135,8 +128,7 @@ test("pending and rejected coupling", async ({ app, page }) => {
   await app.addUnits([TRAILER]);
   await openMonitor(app, [TRACTOR]);
   await app.updatePhone({ isOnline: false });
-  for (const sensorId of Object.values(TRAILER.sensors))
-    await callSensor(app, sensorId, "stopReporting");
+  await app.callSensorMethod("stopReporting", ...Object.values(TRAILER.sensors));
   await app.coupleUnits("t-101", "tr-5307");
   await captureScreen(page, "monitor-pending");
 

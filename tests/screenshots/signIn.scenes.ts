@@ -16,3 +16,17 @@ test("sign-in", async ({ app, page }) => {
   await app.pressButton("Sign in");
   await captureScreen(page, "sign-in-offline");
 });
+
+test("sign-in with a disabled account", async ({ app, page }) => {
+  await app.fleet.disableUser(app.fleet.driver);
+  await app.signIn(app.fleet.driver);
+  await page.getByText("This account is disabled. Ask your fleet admin.").waitFor();
+  await captureScreen(page, "sign-in-disabled-account");
+});
+
+test("sign-in without a server response", async ({ app, page }) => {
+  await page.route(/accounts:signInWithPassword/, () => undefined);
+  await app.signIn(app.fleet.driver);
+  await page.locator('[aria-label="Sign in"][aria-busy="true"]').waitFor();
+  await captureScreen(page, "sign-in-busy");
+});

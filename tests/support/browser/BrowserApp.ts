@@ -55,6 +55,14 @@ export class BrowserApp {
     );
   }
 
+  /** Calls `methodName` on each simulated sensor in `sensorIds`. */
+  async callSensorMethod(methodName, ...sensorIds) {
+    await this.page.evaluate(
+      ([name, ids]) => ids.forEach((id) => globalThis.simulator.sensors.getSensor(id)[name]()),
+      [methodName, sensorIds],
+    );
+  }
+
   /** Changes the fake phone's state. `changes.permissions` may list only some permissions. */
   async updatePhone(changes) {
     await this.page.evaluate((phoneChanges) => {
