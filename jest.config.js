@@ -38,8 +38,6 @@ function createPhoneProject(platform) {
       "/node_modules/@react-native/babel-preset/",
     ],
     setupFilesAfterEnv: ["<rootDir>/tests/support/setupPhone.ts"],
-    // The timers of the tab view and of virtualized lists would update state outside act().
-    fakeTimers: { enableGlobally: true, doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] },
     testMatch: [
       "<rootDir>/**/*.{test,bench}.tsx",
       "<rootDir>/{adapters/device,config}/**/*.test.ts",

@@ -13,8 +13,6 @@ import {
   signIn,
 } from "./steps";
 
-jest.useRealTimers();
-
 const LOW_PRESSURE_LINE = "Tractor, axle one, left: low pressure, 86 psi";
 
 let fleet;

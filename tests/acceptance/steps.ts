@@ -5,7 +5,7 @@ import { getSeedUnit } from "@/dev/seed/units";
 import { fillField, pressControl } from "@/tests/support/controlActions";
 import { connectBackend } from "@/tests/support/emulator/connectBackend";
 import { TEST_PASSWORD } from "@/tests/support/emulator/createTestFleet";
-import { renderApp } from "@/tests/support/renderApp";
+import { renderAppWithRealTimers } from "@/tests/support/renderApp";
 import { runAction } from "@/tests/support/runAction";
 import { TestApp } from "@/tests/support/TestApp";
 
@@ -26,7 +26,7 @@ export async function pressLoadedControl(name, role = "button") {
 /** Renders the app against the emulators and signs in through its form. */
 export async function signIn(user, ports) {
   const app = new TestApp({ platform: Platform.OS, backend: connectBackend(ports).backend });
-  const { qrScans } = await renderApp(app);
+  const { qrScans } = await renderAppWithRealTimers(app);
   await fillField("Email", user.email);
   await fillField("Password", TEST_PASSWORD);
   await pressControl("Sign in");

@@ -4,7 +4,7 @@ import path from "node:path";
 import { runExpo } from "./runExpo";
 
 const EXPORT_TIMEOUT_MS = 900_000;
-const EXPORT_ARGUMENTS = ["--platform", "all", "--no-bytecode", "--source-maps"];
+const EXPORT_ARGUMENTS = ["--platform", "all", "--no-bytecode", "--no-minify", "--source-maps"];
 
 let outputDirectory: string;
 

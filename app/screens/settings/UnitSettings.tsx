@@ -3,14 +3,9 @@ import { PickerRow } from "@/components/Form/PickerRow";
 import { SegmentedControl } from "@/components/Form/SegmentedControl";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
-import { PRESSURE_UNIT_OPTIONS } from "@/constants/unitOptions";
+import { PRESSURE_UNIT_OPTIONS, TEMP_UNIT_OPTIONS } from "@/constants/unitOptions";
 import { useDisplayUnits } from "@/hooks/usePrefs";
 import { useServices } from "@/hooks/useServices";
-
-const TEMPERATURE_OPTIONS = [
-  { value: "F", label: "°F", accessibilityLabel: "Fahrenheit" },
-  { value: "C", label: "°C", accessibilityLabel: "Celsius" },
-] as const;
 
 export function UnitSettings(): ReactNode {
   const { prefs } = useServices();
@@ -28,7 +23,7 @@ export function UnitSettings(): ReactNode {
         control={
           <SegmentedControl
             accessibilityLabel="Temperature unit"
-            options={TEMPERATURE_OPTIONS}
+            options={TEMP_UNIT_OPTIONS}
             value={displayUnits.tempUnit}
             onChange={(tempUnit) => prefs.updatePrefs({ tempUnit })}
           />

@@ -49,10 +49,7 @@ export function createFakeFleetRepository(connection: FakeConnection, user: User
     watchVehicle: (vehicleId, observer) =>
       connection.watchQuery(() => server.getUnit(vehicleId).vehicle, observer),
     getSensorMaps: (vehicleIds) =>
-      connection.sendRead(
-        user.id,
-        () => new Map(vehicleIds.map((id) => [id, readSensors(id)])),
-      ),
+      connection.sendRead(user.id, () => new Map(vehicleIds.map((id) => [id, readSensors(id)]))),
     getUnit: (vehicleId) => connection.sendRead(user.id, () => readUnit(vehicleId)),
     watchAlarms: (filter, limit, observer) =>
       connection.watchQuery(

@@ -16,7 +16,7 @@ export function StaleListStrip({ errorCode, onRetry }: StaleListStripProps): Rea
       variant="warn"
       icon={isOffline ? "cloud-off-outline" : undefined}
       message={`${isOffline ? "Offline" : "Could not update"}. This may be out of date.`}
-      action={{ label: "Retry", onPress: onRetry }}
+      action={{ label: "Try again", onPress: onRetry }}
     />
   );
 }
