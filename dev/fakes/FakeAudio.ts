@@ -6,12 +6,12 @@ const TONE_DURATION_MS = 1000;
 const SPEECH_DURATION_MS = 4000;
 
 export class FakeAudio implements TonePlayer, Speaker {
-  private cancelPlayback: Unsubscribe | null = null;
+  private playback: { cancelTimeout: Unsubscribe; onDone: () => void } | null = null;
 
   constructor(private readonly environment: PhoneEnvironment) {}
 
   isPlaying(): boolean {
-    return this.cancelPlayback !== null;
+    return this.playback !== null;
   }
 
   playTone(tone: Tone, volume: number, onDone: () => void): void {
@@ -31,17 +31,26 @@ export class FakeAudio implements TonePlayer, Speaker {
   }
 
   stopPlayback(): void {
-    if (!this.cancelPlayback) return;
-    this.cancelPlayback();
-    this.cancelPlayback = null;
+    if (!this.playback) return;
+    this.playback.cancelTimeout();
+    this.playback = null;
     this.environment.outputs.emit({ type: "audioStop" });
+  }
+
+  /** Completes the current tone or voice line now. */
+  finishPlayback(): void {
+    const { playback } = this;
+    this.playback = null;
+    playback?.cancelTimeout();
+    playback?.onDone();
   }
 
   private startPlayback(output: PhoneOutput, durationMs: number, onDone: () => void): void {
     this.environment.outputs.emit(output);
-    this.cancelPlayback = this.environment.systemClock.startTimeout(() => {
-      this.cancelPlayback = null;
-      onDone();
-    }, durationMs);
+    const cancelTimeout = this.environment.systemClock.startTimeout(
+      () => this.finishPlayback(),
+      durationMs,
+    );
+    this.playback = { cancelTimeout, onDone };
   }
 }

@@ -6,7 +6,7 @@ import { drawSensorParameters, SensorModel, type SensorParameters } from "./Sens
 import { TireModel } from "./TireModel";
 
 /** 100 psi. */
-export const NOMINAL_COLD_KPA = 690;
+const NOMINAL_COLD_KPA = 690;
 
 export interface SimulatedTire {
   tire: TireModel;

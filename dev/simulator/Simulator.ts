@@ -52,6 +52,8 @@ export class Simulator {
   }
 
   private advanceClock(durationMs: number): void {
+    // Audio runs in real time, so the jump would otherwise make it time out.
+    while (this.phone.audio.isPlaying()) this.phone.audio.finishPlayback();
     this.phone.store.setState(({ clockOffsetMs }) => ({
       clockOffsetMs: clockOffsetMs + durationMs,
     }));

@@ -43,7 +43,11 @@ export function detectPressureLoss(
     const margin = Math.hypot(commonMargin, MARGIN_PER_THERMAL_CHANGE * window.coolingDrop);
     if (window.drop > window.coolingDrop + margin) return createAdvisory(reading, window);
   }
-  return isFastLeak(reading, windows[2]) ? createAdvisory(reading, windows[2]) : null;
+  if (!isFastLeak(reading, windows[2])) return null;
+  return createAdvisory(reading, {
+    ...windows[2],
+    drop: getPressureDrop(windows[2].start, reading),
+  });
 }
 
 /** Tests the unsmoothed `reading`, because smoothing would delay a fast leak by one report. */
@@ -54,8 +58,7 @@ function isFastLeak(reading: Sample, { start, coolingDrop }: PressureWindow): bo
 }
 
 function createAdvisory(reading: Sample, { start, drop, axleDrop }: PressureWindow): Advisory {
-  const leakDrop = Math.max(drop, getPressureDrop(start, reading)) - axleDrop;
-  const lostKpa = leakDrop * (start.kpa + ATMOSPHERIC_KPA);
+  const lostKpa = (drop - axleDrop) * (start.kpa + ATMOSPHERIC_KPA);
   const minutes = Math.max(1, (reading.at - start.at) / 60_000);
   return { type: "pressureLoss", kpaPerMinute: lostKpa / minutes };
 }

@@ -35,6 +35,17 @@ describe("pressureLoss starts", () => {
     expect(harness.addReading("A1-L", { kpa: 739.3 })).toEqual(["A1-L"]);
   });
 
+  it("with the rate of a fast leak that is reported every 6 s", () => {
+    for (let index = 1; index <= 80; index += 1) {
+      harness.advanceMinutes(0.1);
+      harness.addReading("A1-R", { kpa: 760 });
+      harness.addReading("A1-L", { kpa: 760 - 1.4 * index });
+    }
+    expect(harness.tracker.getAdvisories("A1-L")).toEqual([
+      { type: "pressureLoss", kpaPerMinute: expect.closeTo(14, 0) },
+    ]);
+  });
+
   it("with the loss rate", () => {
     reportLeak(20, 2);
     expect(harness.tracker.getAdvisories("A1-L")).toEqual([

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import type { DriverScreenProps } from "@/app/navigation/driverRoutes";
 import { Button } from "@/components/Button";
 import { SegmentedControl } from "@/components/Form/SegmentedControl";
@@ -14,6 +15,8 @@ import { useStoreValue } from "@/hooks/useStoreValue";
 import { RotationPreview } from "./RotationPreview";
 import { useRotationSelection } from "./useRotationSelection";
 
+/** The height of the system bars, header, unit selector, hint, preview and footer. */
+const CONTROLS_HEIGHT = 390;
 const SELECTION_FLAGS = ["FROM", "TO"];
 
 export function RotationScreen({
@@ -23,6 +26,7 @@ export function RotationScreen({
   const { coupling, monitoring } = useDriverServices();
   const units = useStoreValue(monitoring.tires.store, (state) => state.units);
   const [vehicleId, setVehicleId] = useState(params?.vehicleId);
+  const { height: windowHeight } = useWindowDimensions();
   const unit = units.find(({ vehicle }) => vehicle.id === vehicleId) ?? units[0];
   const { selection, selectPosition, clearSelection } = useRotationSelection(
     unit?.sensors ?? {},
@@ -76,6 +80,7 @@ export function RotationScreen({
         Tap the tire that moved, then where it is now.
       </Text>
       <TireMap
+        availableHeight={windowHeight - CONTROLS_HEIGHT}
         units={[{ ...vehicle, title: vehicle.unitNumber, subtitle: "Front" }]}
         renderTire={(position) => (
           <SensorTile

@@ -23,7 +23,8 @@ export function MonitoringNotices(): ReactNode {
         <NoticeStrip
           variant="warn"
           icon="account-voice-off"
-          message="The voice is not responding, so alerts play only the tone. Restart your phone to fix it."
+          message="The voice is not responding. If a test plays only the tone, restart your phone."
+          action={{ label: "Test", onPress: () => alertPlayer.playTestAlert() }}
         />
       )}
       {outageMs !== null && (
