@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
 import { randomUUID } from "expo-crypto";
 import type { ReactNode } from "react";
@@ -10,22 +9,26 @@ import { createServices } from "@/services/createServices";
 import { applyAirplaneMode } from "./adapters/applyAirplaneMode";
 import { connectBrowserAudio } from "./adapters/connectBrowserAudio";
 import { connectEmulators } from "./adapters/connectEmulators";
+import { createRunStorage } from "./adapters/createRunStorage";
 import { developmentFiles } from "./adapters/developmentFiles";
 import { createFakeQrCamera } from "./fakes/FakeQrCamera";
 import { FakePhone } from "./fakes/FakePhone";
 import { Simulator } from "./simulator/Simulator";
 import { SimulatorLayout } from "./simulator/SimulatorLayout";
 
+// `npm run dev` sets a new value each time that it resets the emulators.
+const runId = process.env.EXPO_PUBLIC_RUN_ID ?? "default";
+
 const phone = new FakePhone(Platform.OS === "ios" ? "ios" : "android", clock);
 const fakeAdapters = phone.createAdapters();
 const { logger } = fakeAdapters;
 
-const firebase = connectEmulators();
+const firebase = connectEmulators(runId);
 const backend = createFirebaseBackend({ ...firebase, logger });
 const services = createServices({
   ...fakeAdapters,
   backend: applyAirplaneMode(backend, firebase.firestore, phone),
-  storage: AsyncStorage,
+  storage: createRunStorage(runId),
   files: developmentFiles,
   createId: randomUUID,
 });

@@ -12,8 +12,13 @@ import { connectFunctionsEmulator, getFunctions, type Functions } from "firebase
 import { Platform } from "react-native";
 import { EMULATOR_HOST, EMULATOR_PORTS, EMULATOR_PROJECT_ID } from "@/dev/emulatorConfig";
 
-export function connectEmulators(): { auth: Auth; firestore: Firestore; functions: Functions } {
-  const app = initializeApp({ projectId: EMULATOR_PROJECT_ID, apiKey: "emulator" });
+export function connectEmulators(runId: string): {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+} {
+  // Auth stores its session under the API key, so a new `runId` starts signed out.
+  const app = initializeApp({ projectId: EMULATOR_PROJECT_ID, apiKey: `emulator-${runId}` });
   const persistence =
     Platform.OS === "web" ? browserLocalPersistence : getReactNativePersistence(AsyncStorage);
   const auth = initializeAuth(app, { persistence });

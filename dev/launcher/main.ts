@@ -16,6 +16,7 @@ const STOP_SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"];
 const ENVIRONMENT = {
   FIREBASE_AUTH_EMULATOR_HOST: `${EMULATOR_HOST}:${EMULATOR_PORTS.auth}`,
   FIRESTORE_EMULATOR_HOST: `${EMULATOR_HOST}:${EMULATOR_PORTS.firestore}`,
+  EXPO_PUBLIC_RUN_ID: String(Date.now()),
   // These keep Google's auth library and both CLIs from contacting outside services.
   METADATA_SERVER_DETECTION: "none",
   NO_UPDATE_NOTIFIER: "1",

@@ -11,6 +11,11 @@ import { TestApp } from "@/tests/support/TestApp";
 
 configure({ asyncUtilTimeout: 60_000 });
 
+beforeEach(() => {
+  // The emulators and real timers update the screens at any moment, not only inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 export async function addSeedUnits(fleet, ...unitNumbers) {
   for (const { vehicle, sensors } of unitNumbers.map(getSeedUnit)) {
     await fleet.addUnit(vehicle.id, { ...vehicle, fleetId: fleet.id }, sensors);
