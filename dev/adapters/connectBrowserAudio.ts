@@ -14,8 +14,11 @@ export function connectBrowserAudio(phone: FakePhone, logger: Logger): void {
     if (output.type === "tone") {
       player.src = Asset.fromModule(TONE_SOURCES[output.tone]).uri;
       player.volume = output.volume;
-      // A browser refuses playback until the page has been clicked.
-      player.play().catch((error) => logger.logError("The browser did not play the tone", error));
+      player.play().catch((error: Error) => {
+        // An AbortError only means that the tone was stopped or replaced.
+        if (error.name !== "AbortError")
+          logger.logError("The browser did not play the tone", error);
+      });
     } else if (output.type === "speech") {
       speak(output.text, { language: "en-US", volume: output.volume });
     } else if (output.type === "audioStop") {
