@@ -26,7 +26,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: ["--disable-quic"] },
   },
   webServer: {
-    command: "expo start dev --dev-client --localhost --port 8081",
+    command: "expo start dev --dev-client --localhost --port 8081 --max-workers 1",
     url: APP_URL,
     reuseExistingServer: true,
     timeout: 180_000,

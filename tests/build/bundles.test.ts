@@ -4,7 +4,16 @@ import path from "node:path";
 import { runExpo } from "./runExpo";
 
 const EXPORT_TIMEOUT_MS = 900_000;
-const EXPORT_ARGUMENTS = ["--platform", "all", "--no-bytecode", "--no-minify", "--source-maps"];
+// `npm test` runs another check on the second core.
+const EXPORT_ARGUMENTS = [
+  "--platform",
+  "all",
+  "--no-bytecode",
+  "--no-minify",
+  "--max-workers",
+  "1",
+  "--source-maps",
+];
 
 let outputDirectory: string;
 
