@@ -8,9 +8,10 @@ import { App } from "@/app/App";
 import { createServices } from "@/services/createServices";
 import { applyAirplaneMode } from "./adapters/applyAirplaneMode";
 import { connectBrowserAudio } from "./adapters/connectBrowserAudio";
-import { connectEmulators } from "./adapters/connectEmulators";
+import { createRunAuth } from "./adapters/createRunAuth";
 import { createRunStorage } from "./adapters/createRunStorage";
 import { developmentFiles } from "./adapters/developmentFiles";
+import { connectEmulators } from "./connectEmulators";
 import { createFakeQrCamera } from "./fakes/FakeQrCamera";
 import { FakePhone } from "./fakes/FakePhone";
 import { Simulator } from "./simulator/Simulator";
@@ -23,7 +24,7 @@ const phone = new FakePhone(Platform.OS === "ios" ? "ios" : "android", clock);
 const fakeAdapters = phone.createAdapters();
 const { logger } = fakeAdapters;
 
-const firebase = connectEmulators(runId);
+const firebase = connectEmulators(createRunAuth(runId));
 const backend = createFirebaseBackend({ ...firebase, logger });
 const services = createServices({
   ...fakeAdapters,

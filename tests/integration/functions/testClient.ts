@@ -1,14 +1,10 @@
 import { deleteApp, initializeApp } from "firebase/app";
-import {
-  connectAuthEmulator,
-  createUserWithEmailAndPassword,
-  getAuth,
-  signInWithEmailAndPassword,
-} from "firebase/auth";
-import { connectFunctionsEmulator, getFunctions, httpsCallable } from "firebase/functions";
+import { createUserWithEmailAndPassword, getAuth, signInWithEmailAndPassword } from "firebase/auth";
+import { httpsCallable } from "firebase/functions";
 import { randomUUID } from "node:crypto";
 
-import { EMULATOR_HOST, EMULATOR_PORTS, EMULATOR_PROJECT_ID } from "@/dev/emulatorConfig";
+import { connectEmulators } from "@/dev/connectEmulators";
+import { EMULATOR_PROJECT_ID } from "@/dev/emulatorConfig";
 import { registerCleanup } from "@/tests/support/emulator/cleanup";
 import { TEST_PASSWORD } from "@/tests/support/emulator/createTestFleet";
 
@@ -19,12 +15,7 @@ export function createEmail() {
 export function createSignedOutClient() {
   const app = initializeApp({ projectId: EMULATOR_PROJECT_ID, apiKey: "test" }, randomUUID());
   registerCleanup(() => deleteApp(app));
-  const auth = getAuth(app);
-  const functions = getFunctions(app);
-  connectAuthEmulator(auth, `http://${EMULATOR_HOST}:${EMULATOR_PORTS.auth}`, {
-    disableWarnings: true,
-  });
-  connectFunctionsEmulator(functions, EMULATOR_HOST, EMULATOR_PORTS.functions);
+  const { auth, functions } = connectEmulators(getAuth(app));
   return {
     auth,
     callFunction: async (name, input) => (await httpsCallable(functions, name)(input)).data,

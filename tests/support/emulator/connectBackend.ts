@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 
 import { deleteApp, initializeApp } from "firebase/app";
-import { connectAuthEmulator, initializeAuth, inMemoryPersistence } from "firebase/auth";
-import { connectFirestoreEmulator, getFirestore, setLogLevel } from "firebase/firestore";
-import { connectFunctionsEmulator, getFunctions } from "firebase/functions";
+import { initializeAuth, inMemoryPersistence } from "firebase/auth";
+import { setLogLevel } from "firebase/firestore";
 
 import { createFirebaseBackend } from "@/adapters/firebase/createFirebaseBackend";
-import { EMULATOR_HOST, EMULATOR_PORTS, EMULATOR_PROJECT_ID } from "@/dev/emulatorConfig";
+import { connectEmulators } from "@/dev/connectEmulators";
+import { EMULATOR_PORTS, EMULATOR_PROJECT_ID } from "@/dev/emulatorConfig";
 import type { User } from "@/domain/model";
 
 import { registerCleanup } from "./cleanup";
@@ -20,13 +20,8 @@ export function connectBackend(ports = EMULATOR_PORTS) {
   const app = initializeApp({ projectId: EMULATOR_PROJECT_ID, apiKey: "test" }, randomUUID());
   registerCleanup(() => deleteApp(app));
   const auth = initializeAuth(app, { persistence: inMemoryPersistence });
-  const firestore = getFirestore(app);
-  const functions = getFunctions(app);
-  connectAuthEmulator(auth, `http://${EMULATOR_HOST}:${ports.auth}`, { disableWarnings: true });
-  connectFirestoreEmulator(firestore, EMULATOR_HOST, ports.firestore);
-  connectFunctionsEmulator(functions, EMULATOR_HOST, ports.functions);
   const logger = { logError: jest.fn() };
-  return { backend: createFirebaseBackend({ auth, firestore, functions, logger }), logger };
+  return { backend: createFirebaseBackend({ ...connectEmulators(auth, ports), logger }), logger };
 }
 
 /** Creates the backend and repositories of a phone on which `user` is signed in. */
