@@ -1,8 +1,8 @@
 import type { Limits, Reading } from "@/domain/model";
+import { HISTORY_DURATION_MS } from "@/domain/tireState";
 
-export const CHART_DURATION_MINUTES = 30;
+export const CHART_DURATION_MINUTES = HISTORY_DURATION_MS / 60_000;
 
-const CHART_DURATION_MS = CHART_DURATION_MINUTES * 60_000;
 /** A parked sensor can be silent for five minutes, so only a longer interval breaks the line. */
 const MAX_CONNECTED_INTERVAL_MS = 6 * 60_000;
 /** Margins above the highest and below the lowest value, as fractions of the value range. */
@@ -33,13 +33,13 @@ export function computeChartLayout(
   { readings, limits, now }: ChartData,
   size: { width: number; height: number },
 ): ChartLayout {
-  const startTime = now - CHART_DURATION_MS;
+  const startTime = now - HISTORY_DURATION_MS;
   const visibleReadings = readings.filter(({ at }) => at >= startTime);
   const pressures = visibleReadings.map(({ kpa }) => kpa);
   const maxKpa = Math.max(limits.highKpa, ...pressures);
   const rangeKpa = maxKpa - Math.min(limits.lowKpa, ...pressures);
   const getX = (at: number): number =>
-    Math.min(1, (at - startTime) / CHART_DURATION_MS) * size.width;
+    Math.min(1, (at - startTime) / HISTORY_DURATION_MS) * size.width;
   const getY = (kpa: number): number =>
     ((TOP_MARGIN + (maxKpa - kpa) / rangeKpa) / (TOP_MARGIN + 1 + BOTTOM_MARGIN)) * size.height;
 

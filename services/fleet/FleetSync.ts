@@ -16,7 +16,6 @@ export class FleetSync {
   readonly changeQuery: LiveQuery<Vehicle[]>;
   private readonly unitWatchers = new Map<string, Unsubscribe>();
   private trackedVehicleIds: readonly string[] = [];
-  private isCacheRestored = false;
 
   constructor(
     private readonly context: UserContext,
@@ -32,12 +31,11 @@ export class FleetSync {
 
   async startSync(): Promise<void> {
     const { scope, session } = this.context;
-    await this.cache.restoreUnits();
-    if (!scope.isActive()) return;
-    this.isCacheRestored = true;
-    scope.addCleanup(this.changeQuery.startQuery());
     scope.addCleanup(session.store.subscribe(() => this.updateUnitWatchers()));
     scope.addCleanup(() => this.updateUnitWatchers());
+    await this.cache.restoreUnits();
+    if (!scope.isActive()) return;
+    scope.addCleanup(this.changeQuery.startQuery());
     this.updateUnitWatchers();
   }
 
@@ -66,7 +64,8 @@ export class FleetSync {
 
   private updateUnitWatchers(): void {
     const { scope, session } = this.context;
-    const canWatch = scope.isActive() && this.isCacheRestored && session.isAuthConfirmed();
+    const { isRestored } = this.cache.store.getState();
+    const canWatch = scope.isActive() && isRestored && session.isAuthConfirmed();
     const vehicleIds = canWatch ? this.trackedVehicleIds : [];
     for (const [vehicleId, stopWatcher] of this.unitWatchers) {
       if (vehicleIds.includes(vehicleId)) continue;
